@@ -1,0 +1,41 @@
+/** Packages that are published only as ES modules, which Jest must transform. */
+const ES_MODULE_PACKAGES = ['aedes', 'd3-.*', 'internmap'];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  };
+}
+
+function createPhoneProject(platform) {
+  const [presetIgnorePattern, ...otherIgnorePatterns] = require(
+    `jest-expo/${platform}/jest-preset`,
+  ).transformIgnorePatterns;
+  const transformedPackages = [...ES_MODULE_PACKAGES, '@shopify/flash-list'].join('|');
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.ts'],
+    transformIgnorePatterns: [
+      presetIgnorePattern.replace('(?!(', `(?!(${transformedPackages}|`),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['<rootDir>/{src,dev}/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createNodeProject('integration', ['<rootDir>/tests/integration/**/*.test.ts']),
+    createNodeProject('interop', ['<rootDir>/tests/interop/**/*.test.ts']),
+  ],
+};

@@ -1,0 +1,62 @@
+import type { MqttMessage } from './mqtt';
+
+/** A message in a broker's history. */
+export interface Message extends MqttMessage {
+  /** Unique within the broker until the app exits, and increasing in arrival order. */
+  readonly id: number;
+}
+
+/** The path of a tree node, or `null` for the root. The empty string is the first level of `/a`. */
+export type BranchPath = string | null;
+
+export type TopicSortOrder = 'name' | 'latest' | 'busiest';
+
+/** An immutable description of one tree node. */
+export interface TopicSummary {
+  readonly path: string;
+  /** The last level of `path`. */
+  readonly segment: string;
+  readonly childCount: number;
+  /** The number of topics with a message below this node. */
+  readonly descendantTopicCount: number;
+  /** Messages received on exactly this topic, including dropped ones. */
+  readonly messageCount: number;
+  /** Messages received on this topic and below it, including dropped ones. */
+  readonly branchMessageCount: number;
+  readonly latestMessage: Message | undefined;
+  /** The latest message on this topic or below it. */
+  readonly latestBranchMessage: Message | undefined;
+}
+
+/**
+ * Read access to one broker's topics. Each revision has a new reader, so its identity is a valid
+ * memoization key. No method exposes a mutable tree node.
+ */
+export interface TopicReader {
+  readonly topicCount: number;
+  readonly storedMessageCount: number;
+  /** Totals since the app started, including dropped messages. */
+  readonly receivedMessageCount: number;
+  readonly receivedByteCount: number;
+  /** The number of topics dropped because of the broker's limits. */
+  readonly droppedTopicCount: number;
+  getTopic(path: string): TopicSummary | undefined;
+  getChildPaths(path: BranchPath, sortOrder: TopicSortOrder): readonly string[];
+  /** Returns the topics that have a message, at `path` and below it, in no particular order. */
+  getBranchTopics(path: BranchPath): string[];
+  getLatestMessage(topic: string): Message | undefined;
+  /** Returns the topic's stored messages, oldest first. */
+  getHistory(topic: string): Message[];
+  /** Returns up to `maxCount` stored messages with an ID above `messageId`, oldest first. */
+  getMessagesAfter(messageId: number, maxCount: number): Message[];
+  /** Returns up to `maxCount` stored messages with an ID below `messageId`, newest first. */
+  getMessagesBefore(messageId: number, maxCount: number): Message[];
+  /** Returns false once `message` has been dropped or cleared. */
+  hasMessage(message: Message): boolean;
+}
+
+/** A topic or a branch of one broker, as kept in favorites and recents. */
+export interface TopicReference {
+  brokerId: string;
+  path: string;
+}
