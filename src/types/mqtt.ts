@@ -98,7 +98,9 @@ export type MqttErrorCode =
   | 'qosNotSupported'
   | 'retainNotSupported'
   | 'publishRefused'
-  | 'deliveryUnknown';
+  | 'deliveryUnknown'
+  | 'requestTimeout'
+  | 'unexpectedError';
 
 /** The fields of `SocketError` and `MqttError`. The component layer maps `code` to the user's words. */
 export interface ConnectionFailure {
