@@ -1,0 +1,65 @@
+import type { Socket } from 'node:net';
+
+import { SocketError } from '../../src/services/transport/SocketError';
+import type { ByteSocket, TlsOptions } from '../../src/types/transport';
+import { mapSocketError } from './nodeErrors';
+
+export const MAX_CHUNK_BYTE_COUNT = 256 * 1024;
+
+type Handshake = Pick<ByteSocket, 'peerCertificates' | 'tcpConnectMs'>;
+
+/** Adapts a connected Node socket. It stays paused, so Node stops reading at its high-water mark. */
+export class NodeByteSocket implements ByteSocket {
+  readonly peerCertificates: Uint8Array[];
+  readonly tcpConnectMs: number;
+
+  private readonly socket: Socket;
+  private failure: SocketError | undefined;
+  private resumeRead: (() => void) | undefined;
+  private isClosed = false;
+
+  constructor(socket: Socket, handshake: Handshake, tls: TlsOptions | undefined) {
+    this.socket = socket;
+    this.peerCertificates = handshake.peerCertificates;
+    this.tcpConnectMs = handshake.tcpConnectMs;
+
+    socket.on('error', (error) => {
+      this.failure ??= mapSocketError(error, tls);
+      socket.destroy();
+    });
+    for (const eventName of ['readable', 'end', 'close']) socket.on(eventName, () => this.resumeRead?.());
+  }
+
+  async readChunk(): Promise<Uint8Array | null> {
+    while (!this.isClosed) {
+      const chunk: Buffer | null = this.socket.read(
+        Math.min(this.socket.readableLength, MAX_CHUNK_BYTE_COUNT),
+      );
+      // A plain Uint8Array, as on the phone: `slice` on a Buffer would not copy.
+      if (chunk) return new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length);
+      if (this.failure) throw this.failure;
+      if (this.socket.readableEnded || this.socket.closed) break;
+      await new Promise<void>((resolve) => {
+        this.resumeRead = resolve;
+      });
+    }
+    return null;
+  }
+
+  writeChunk(chunk: Uint8Array): Promise<void> {
+    return new Promise((resolve, reject) => {
+      this.socket.write(chunk, (error) => {
+        // Node reports no error for a write that `destroy` cancelled.
+        if (!error && !this.isClosed) resolve();
+        else
+          reject(this.failure ?? new SocketError('connectionClosed', 'The socket closed before the write'));
+      });
+    });
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.socket.destroy();
+    this.resumeRead?.();
+  }
+}
