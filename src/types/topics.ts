@@ -41,9 +41,17 @@ export interface TopicReader {
   /** The number of topics dropped because of the broker's limits. */
   readonly droppedTopicCount: number;
   getTopic(path: string): TopicSummary | undefined;
+  /** In `name` order the same array is returned until a child is added or removed. */
   getChildPaths(path: BranchPath, sortOrder: TopicSortOrder): readonly string[];
+  /** Descends from `path` while the node has no message and its only child is itself a branch. */
+  skipEmptyLevels(path: string): string;
   /** Returns the topics that have a message, at `path` and below it, in no particular order. */
   getBranchTopics(path: BranchPath): string[];
+  /**
+   * Returns the topics that were added or removed after `previousReader` was created, or `undefined`
+   * when the caller must rescan. `getLatestMessage` tells which of them exist now.
+   */
+  getTopicChanges(previousReader: TopicReader): string[] | undefined;
   getLatestMessage(topic: string): Message | undefined;
   /** Returns the topic's stored messages, oldest first. */
   getHistory(topic: string): Message[];
@@ -53,6 +61,20 @@ export interface TopicReader {
   getMessagesBefore(messageId: number, maxCount: number): Message[];
   /** Returns false once `message` has been dropped or cleared. */
   hasMessage(message: Message): boolean;
+}
+
+/** What is kept of a topic across restarts. */
+export interface TopicRecord {
+  readonly latestMessage: MqttMessage;
+  readonly messageCount: number;
+  /** True when the broker holds a retained message, which need not be `latestMessage`. */
+  readonly isRetained: boolean;
+}
+
+/** One write to the message database. Removals apply before `records`. */
+export interface TopicChangeBatch {
+  readonly removedTopics: readonly string[];
+  readonly records: readonly TopicRecord[];
 }
 
 /** A topic or a branch of one broker, as kept in favorites and recents. */

@@ -1,0 +1,80 @@
+import type { Message } from '../../types/topics';
+import type { NameOrder } from './NameOrder';
+
+/** A message's position in the broker's log and in its topic's history. */
+export interface LogEntry {
+  readonly id: number;
+  readonly node: TopicNode;
+  /** `undefined` once the message is dropped. */
+  message: Message | undefined;
+  /** The next newer entry of the same topic. */
+  nextEntry: LogEntry | undefined;
+}
+
+/** A topic, or a level at which topics diverge. The levels in between have no node. */
+export interface TopicNode {
+  readonly path: string;
+  parent: TopicNode | undefined;
+  /** Keyed by the first level below `path`. */
+  children: Map<string, TopicNode> | undefined;
+  /** Created when the children are first listed. */
+  nameOrder: NameOrder | undefined;
+
+  oldestEntry: LogEntry | undefined;
+  latestEntry: LogEntry | undefined;
+  storedMessageCount: number;
+  messageCount: number;
+  isRetained: boolean;
+  /** The number of the connection that last delivered a message on this topic. */
+  connectionNumber: number;
+  hasUnsavedChange: boolean;
+  isInDatabase: boolean;
+
+  /** The branch totals include the node's own topic. */
+  branchTopicCount: number;
+  branchMessageCount: number;
+  /** Stale once its message is dropped. Read it through `getLatestBranchMessage`. */
+  latestBranchEntry: LogEntry | undefined;
+}
+
+export function createTopicNode(path: string): TopicNode {
+  return {
+    path,
+    parent: undefined,
+    children: undefined,
+    nameOrder: undefined,
+    oldestEntry: undefined,
+    latestEntry: undefined,
+    storedMessageCount: 0,
+    messageCount: 0,
+    isRetained: false,
+    connectionNumber: 0,
+    hasUnsavedChange: false,
+    isInDatabase: false,
+    branchTopicCount: 0,
+    branchMessageCount: 0,
+    latestBranchEntry: undefined,
+  };
+}
+
+/** Returns the nodes that have a message, at `branchNode` and below it. */
+export function collectTopicNodes(branchNode: TopicNode): TopicNode[] {
+  const topicNodes: TopicNode[] = [];
+  const pendingNodes = [branchNode];
+  for (let node = pendingNodes.pop(); node !== undefined; node = pendingNodes.pop()) {
+    if (node.latestEntry !== undefined) topicNodes.push(node);
+    node.children?.forEach((child) => pendingNodes.push(child));
+  }
+  return topicNodes;
+}
+
+export function getLatestBranchMessage(branchNode: TopicNode): Message | undefined {
+  if (branchNode.latestBranchEntry?.message === undefined) {
+    let newestEntry: LogEntry | undefined;
+    for (const { latestEntry } of collectTopicNodes(branchNode)) {
+      if (latestEntry !== undefined && latestEntry.id > (newestEntry?.id ?? 0)) newestEntry = latestEntry;
+    }
+    branchNode.latestBranchEntry = newestEntry;
+  }
+  return branchNode.latestBranchEntry?.message;
+}
