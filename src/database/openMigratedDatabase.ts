@@ -14,7 +14,8 @@ class NewerVersionError extends Error {}
 export function getDatabaseFault(error: unknown): DatabaseFault {
   if (error instanceof NewerVersionError) return 'newerVersion';
   const message = String(error);
-  if (/malformed|not a database/i.test(message)) return 'damaged';
+  // A SyntaxError comes from a JSON column that no longer parses.
+  if (error instanceof SyntaxError || /malformed|not a database/i.test(message)) return 'damaged';
   return /disk is full|no space left/i.test(message) ? 'full' : 'unavailable';
 }
 

@@ -47,6 +47,8 @@ export interface TopicReader {
   skipEmptyLevels(path: string): string;
   /** Returns the topics that have a message, at `path` and below it, in no particular order. */
   getBranchTopics(path: BranchPath): string[];
+  /** The first call for a `suffix` scans every topic. Later calls cost as much as their result. */
+  getTopicsEndingWith(suffix: string): readonly string[];
   /**
    * Returns the topics that were added or removed after `previousReader` was created, or `undefined`
    * when the caller must rescan. `getLatestMessage` tells which of them exist now.
@@ -81,4 +83,11 @@ export interface TopicChangeBatch {
 export interface TopicReference {
   brokerId: string;
   path: string;
+}
+
+export interface Bookmarks {
+  /** In the order in which they were added. */
+  favorites: TopicReference[];
+  /** Newest first. */
+  recents: TopicReference[];
 }

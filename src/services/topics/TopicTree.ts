@@ -1,9 +1,10 @@
 import { Buffer } from 'buffer';
 
 import type { MqttMessage } from '../../types/mqtt';
-import type { BranchPath, Message, TopicRecord } from '../../types/topics';
+import type { BranchPath, Message, TopicChangeBatch, TopicRecord } from '../../types/topics';
 import { TOPIC_LIMITS, type TopicLimits } from './limits';
 import { EVICTION_PRIORITY, MessageLog } from './MessageLog';
+import { SuffixIndex } from './SuffixIndex';
 import { TopicHierarchy } from './TopicHierarchy';
 import { TopicJournal } from './TopicJournal';
 import { collectTopicNodes, type TopicNode } from './topicNode';
@@ -25,6 +26,7 @@ export class TopicTree {
   readonly unsavedChanges = new UnsavedChanges();
   /** The nodes that have a message. */
   readonly nodesByTopic = new Map<string, TopicNode>();
+  readonly suffixIndex = new SuffixIndex(() => this.nodesByTopic.keys());
 
   receivedMessageCount = 0;
   receivedByteCount = 0;
@@ -89,6 +91,15 @@ export class TopicTree {
     if (path === null) this.droppedTopicCount = 0;
   }
 
+  /** Queues the topics of a `batch` whose write failed. */
+  requeueBatch({ removedTopics, records }: TopicChangeBatch): void {
+    removedTopics.forEach((topic) => this.unsavedChanges.removedTopics.add(topic));
+    records.forEach(({ latestMessage }) => {
+      const node = this.nodesByTopic.get(latestMessage.topic);
+      if (node !== undefined) this.unsavedChanges.markChanged(node);
+    });
+  }
+
   /** Returns an independent tree that shares this one's immutable messages. */
   createSnapshot(): TopicTree {
     const snapshot = new TopicTree(this.limits);
@@ -145,6 +156,7 @@ export class TopicTree {
     this.nodesByTopic.set(node.path, node);
     this.topicCharacterCount += topic.length;
     this.journal.recordChange(node.path);
+    this.suffixIndex.addTopic(node.path);
     return node;
   }
 
@@ -159,6 +171,7 @@ export class TopicTree {
     this.nodesByTopic.delete(node.path);
     this.topicCharacterCount -= node.path.length;
     this.journal.recordChange(node.path);
+    this.suffixIndex.removeTopic(node.path);
     this.unsavedChanges.markRemoved(node);
     this.hierarchy.pruneNode(node);
   }

@@ -54,6 +54,10 @@ export class TopicTreeReader implements TopicReader {
     return branchNode === undefined ? [] : collectTopicNodes(branchNode).map((node) => node.path);
   }
 
+  getTopicsEndingWith(suffix: string): readonly string[] {
+    return this.tree.suffixIndex.getTopics(suffix);
+  }
+
   getTopicChanges(previousReader: TopicReader): string[] | undefined {
     if (!(previousReader instanceof TopicTreeReader) || previousReader.tree !== this.tree) return undefined;
     return this.tree.journal.getChanges(previousReader.journalPosition, this.journalPosition);

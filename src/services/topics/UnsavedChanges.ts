@@ -4,7 +4,7 @@ import type { TopicNode } from './topicNode';
 /** The topics whose row in the message database is out of date, longest waiting first. */
 export class UnsavedChanges {
   private readonly changedNodes = new Set<TopicNode>();
-  private readonly removedTopics = new Set<string>();
+  readonly removedTopics = new Set<string>();
 
   get isEmpty(): boolean {
     return this.changedNodes.size === 0 && this.removedTopics.size === 0;

@@ -1,0 +1,158 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import {
+  MESSAGE_DATABASE_NAME,
+  type MessageDatabase,
+  openMessageDatabase,
+} from '../database/messageDatabase';
+import { getDatabaseFault } from '../database/openMigratedDatabase';
+import type { TopicTree } from '../services/topics/TopicTree';
+import type { AppDependencies } from '../types/dependencies';
+import type { NoticeKind } from '../types/notices';
+import type { TopicRecord } from '../types/topics';
+import type { NoticeState } from './noticeStore';
+
+/** One bounded batch per broker and interval keeps the cost of saving independent of the message rate. */
+const SAVE_INTERVAL_MS = 1_000;
+const SAVE_RETRY_INTERVAL_MS = 30_000;
+const MAX_BATCH_RECORD_COUNT = 500;
+const MAX_BATCH_BYTES = 2 * 1024 * 1024;
+
+/** No method rejects: a storage fault becomes a notice, and the trees keep working in memory. */
+export interface TopicPersistence {
+  restoreTopics(onRecord: (brokerId: string, record: TopicRecord) => void): Promise<void>;
+  /** Saves batches at intervals until nothing is unsaved. */
+  scheduleSave(): void;
+  /** Saves everything that is unsaved now, without timers, which stop in the background. */
+  flushChanges(): Promise<void>;
+  deleteBroker(brokerId: string): Promise<void>;
+  dispose(): void;
+}
+
+interface TopicPersistenceContext {
+  dependencies: Pick<AppDependencies, 'openDatabase' | 'deleteDatabase'>;
+  noticeStore: StoreApi<NoticeState>;
+  treesByBrokerId: ReadonlyMap<string, TopicTree>;
+}
+
+export function createTopicPersistence({
+  dependencies,
+  noticeStore,
+  treesByBrokerId,
+}: TopicPersistenceContext): TopicPersistence {
+  let database: MessageDatabase | undefined;
+  let previousTask = Promise.resolve();
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasWriteFailed = false;
+  let isDisposed = false;
+
+  function addNotice(kind: NoticeKind, startOver?: () => Promise<void>): void {
+    noticeStore.getState().addNotice({ kind, subject: 'messages', startOver });
+  }
+
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    const result = previousTask.then(task);
+    previousTask = result.catch(() => undefined);
+    return result;
+  }
+
+  async function closeDatabase(): Promise<void> {
+    const openDatabase = database;
+    database = undefined;
+    await openDatabase?.close().catch(() => undefined);
+  }
+
+  /** Replaces the file with an empty one, to be filled from the trees in memory. */
+  async function recreateDatabase(): Promise<void> {
+    await closeDatabase();
+    await dependencies.deleteDatabase(MESSAGE_DATABASE_NAME);
+    database = await openMessageDatabase(dependencies);
+    treesByBrokerId.forEach((tree) =>
+      tree.nodesByTopic.forEach((node) => tree.unsavedChanges.markChanged(node)),
+    );
+    scheduleSave();
+  }
+
+  async function discardDamagedDatabase(): Promise<void> {
+    addNotice('discarded');
+    await recreateDatabase().catch(() => addNotice('writeFailed'));
+  }
+
+  function enqueueWrite(write: (openDatabase: MessageDatabase) => Promise<void>): Promise<void> {
+    return enqueueTask(async () => {
+      if (database === undefined) return;
+      try {
+        await write(database);
+        hasWriteFailed = false;
+      } catch (error) {
+        if (getDatabaseFault(error) === 'damaged') return discardDamagedDatabase();
+        // One notice per outage, so that a dismissed notice does not return with every retry.
+        if (!hasWriteFailed) addNotice('writeFailed');
+        hasWriteFailed = true;
+      }
+    });
+  }
+
+  async function writeUnsavedChanges(
+    openDatabase: MessageDatabase,
+    maxRecordCount: number,
+    maxByteCount: number,
+  ): Promise<void> {
+    for (const [brokerId, tree] of treesByBrokerId) {
+      if (tree.unsavedChanges.isEmpty) continue;
+      const batch = tree.unsavedChanges.takeBatch(maxRecordCount, maxByteCount);
+      try {
+        await openDatabase.writeBatch(brokerId, batch);
+      } catch (error) {
+        tree.requeueBatch(batch);
+        throw error;
+      }
+    }
+  }
+
+  async function saveNextBatch(): Promise<void> {
+    await enqueueWrite((openDatabase) =>
+      writeUnsavedChanges(openDatabase, MAX_BATCH_RECORD_COUNT, MAX_BATCH_BYTES),
+    );
+    saveTimer = undefined;
+    scheduleSave();
+  }
+
+  function scheduleSave(): void {
+    if (saveTimer !== undefined || database === undefined || isDisposed) return;
+    if (Array.from(treesByBrokerId.values()).every((tree) => tree.unsavedChanges.isEmpty)) return;
+    saveTimer = setTimeout(saveNextBatch, hasWriteFailed ? SAVE_RETRY_INTERVAL_MS : SAVE_INTERVAL_MS);
+  }
+
+  return {
+    restoreTopics: (onRecord) =>
+      enqueueTask(async () => {
+        try {
+          database = await openMessageDatabase(dependencies);
+          await database.readRecords(onRecord);
+          scheduleSave();
+        } catch (error) {
+          const fault = getDatabaseFault(error);
+          if (fault === 'damaged') return discardDamagedDatabase();
+          await closeDatabase();
+          if (fault === 'full') addNotice('writeFailed');
+          else addNotice('unreadable', () => enqueueTask(recreateDatabase));
+        }
+      }),
+
+    scheduleSave,
+
+    async flushChanges() {
+      await enqueueWrite((openDatabase) => writeUnsavedChanges(openDatabase, Infinity, Infinity));
+      scheduleSave();
+    },
+
+    deleteBroker: (brokerId) => enqueueWrite((openDatabase) => openDatabase.deleteBroker(brokerId)),
+
+    dispose() {
+      isDisposed = true;
+      clearTimeout(saveTimer);
+      void enqueueTask(closeDatabase);
+    },
+  };
+}
