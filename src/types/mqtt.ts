@@ -46,7 +46,8 @@ export interface OutgoingMessage {
 export type PublishResult = 'sent' | 'acknowledged' | 'acknowledgedWithoutSubscribers';
 
 export interface ConnectOptions {
-  transport: TransportOptions;
+  /** Its `timeoutMs` covers the whole connect, and each later request. `disconnect` cancels a connect. */
+  transport: Omit<TransportOptions, 'signal'>;
   mqttVersion: MqttVersion;
   clientId: string;
   username?: string;
@@ -57,7 +58,7 @@ export interface ConnectOptions {
   will?: OutgoingMessage;
 }
 
-/** What the broker's CONNACK offers. MQTT 3.1.1 brokers get the protocol's defaults. */
+/** What the broker's CONNACK offers, with defaults for what it leaves out. */
 export interface ServerLimits {
   maximumPacketSize: number;
   maximumQos: Qos;
@@ -99,6 +100,7 @@ export type MqttErrorCode =
   | 'retainNotSupported'
   | 'publishRefused'
   | 'deliveryUnknown'
+  | 'unencodablePacket'
   | 'requestTimeout'
   | 'unexpectedError';
 
@@ -148,7 +150,7 @@ export interface MqttClient {
     retain: boolean,
     properties?: MessageProperties,
   ): Promise<PublishResult>;
-  /** Sends PINGREQ and resolves with the round-trip milliseconds. A timeout ends the connection. */
+  /** Resolves with PINGREQ's round-trip milliseconds. `timeoutMs` without any data ends the connection. */
   ping(timeoutMs: number): Promise<number>;
   /** Adds a listener and returns the function that removes it. */
   on<Name extends keyof MqttClientEvents>(

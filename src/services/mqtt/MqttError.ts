@@ -1,5 +1,8 @@
 import type { ConnectionFailure, MqttErrorCode } from '../../types/mqtt';
 
+/** Reason codes from this value on report a failure (MQTT 5, section 2.4). */
+export const MIN_FAILURE_REASON_CODE = 0x80;
+
 export type MqttErrorDetails = Omit<ConnectionFailure, 'code' | 'message'>;
 
 export class MqttError extends Error implements ConnectionFailure {
