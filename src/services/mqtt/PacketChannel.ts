@@ -55,14 +55,14 @@ export class PacketChannel {
     this.runReadLoop().catch((error) => this.fail(error));
   }
 
-  /** Resolves with whether the socket took `packet`. A failed write also fails the channel. */
+  /**
+   * Resolves with whether the socket took `packet`. The read loop reports a broken socket, since it
+   * also gets the cause, such as a TLS alert or a DISCONNECT.
+   */
   writePacket(packet: Uint8Array): Promise<boolean> {
     return this.socket.writeChunk(packet).then(
       () => true,
-      (error) => {
-        this.fail(error);
-        return false;
-      },
+      () => false,
     );
   }
 

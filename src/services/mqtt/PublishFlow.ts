@@ -77,6 +77,7 @@ export class PublishFlow {
     void channel.writePacket(packet).then((isWritten) => {
       this.unwrittenQos0Results.delete(result);
       if (isWritten) result.resolve('sent');
+      else result.reject(new MqttError('deliveryUnknown', 'The socket failed while writing PUBLISH'));
     });
     return result.promise;
   }
