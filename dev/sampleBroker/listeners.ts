@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import https from 'node:https';
 import net from 'node:net';
 import type { Duplex } from 'node:stream';
+import tls from 'node:tls';
 
 import { createWebSocketStream, WebSocketServer } from 'ws';
 
@@ -18,7 +20,7 @@ export interface Listener {
 
 async function startListener(server: net.Server, port: number): Promise<Listener> {
   const sockets = new Set<net.Socket>();
-  server.on('connection', (socket) => {
+  server.on('connection', (socket: net.Socket) => {
     socket.setNoDelay(true);
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));
@@ -40,12 +42,26 @@ async function startListener(server: net.Server, port: number): Promise<Listener
   };
 }
 
-export function startTcpListener(port: number, handleStream: StreamHandler): Promise<Listener> {
-  return startListener(net.createServer(handleStream), port);
+/** With `tlsOptions`, the listener speaks TLS. */
+export function startTcpListener(
+  port: number,
+  handleStream: StreamHandler,
+  tlsOptions?: tls.TlsOptions,
+): Promise<Listener> {
+  const server = tlsOptions ? tls.createServer(tlsOptions, handleStream) : net.createServer(handleStream);
+  return startListener(server, port);
 }
 
-export function startWebSocketListener(port: number, handleStream: StreamHandler): Promise<Listener> {
-  const server = http.createServer((_request, response) => response.writeHead(426).end());
+/** With `tlsOptions`, the listener speaks TLS. */
+export function startWebSocketListener(
+  port: number,
+  handleStream: StreamHandler,
+  tlsOptions?: tls.TlsOptions,
+): Promise<Listener> {
+  const requireUpgrade: http.RequestListener = (_request, response) => response.writeHead(426).end();
+  const server = tlsOptions
+    ? https.createServer(tlsOptions, requireUpgrade)
+    : http.createServer(requireUpgrade);
   const webSocketServer = new WebSocketServer({ noServer: true, path: WEB_SOCKET_PATH });
   server.on('upgrade', (request, socket, head) => {
     webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {

@@ -1,12 +1,19 @@
+import { readFileSync } from 'node:fs';
+
 import { connectAsync } from 'mqtt';
 
+import { getCertificatePath } from '../certificates/brokers/brokerCertificates';
 import { startBroker } from './startBroker';
 
 let broker;
 let client;
 
 async function connectClient(url = `mqtt://127.0.0.1:${broker.ports.tcp}`, options = {}) {
-  client = await connectAsync(url, { reconnectPeriod: 0, ...options });
+  client = await connectAsync(url, {
+    reconnectPeriod: 0,
+    ca: readFileSync(getCertificatePath('ca', 'crt')),
+    ...options,
+  });
 }
 
 afterEach(async () => {
@@ -16,7 +23,9 @@ afterEach(async () => {
 
 test.each([
   ['tcp', 'mqtt', ''],
+  ['tls', 'mqtts', ''],
   ['ws', 'ws', '/mqtt'],
+  ['wss', 'wss', '/mqtt'],
 ])('records what a client publishes to the %s listener', async (listenerName, scheme, path) => {
   broker = await startBroker();
   await connectClient(`${scheme}://127.0.0.1:${broker.ports[listenerName]}${path}`);

@@ -1,6 +1,9 @@
+import type { TlsOptions } from 'node:tls';
+
 import { Aedes, type AedesOptions, type AuthenticateError } from 'aedes';
 
 import type { Qos } from '../../src/types/mqtt';
+import { readServerCredentials } from '../certificates/brokers/brokerCertificates';
 import { BROKER_HOST, type Listener, startTcpListener, startWebSocketListener } from './listeners';
 
 /** CONNACK return code 4 (MQTT 3.1.1, section 3.2.2.3). */
@@ -9,7 +12,9 @@ const MAX_RECORDED_MESSAGE_COUNT = 10_000;
 
 export interface BrokerPorts {
   tcp: number;
+  tls: number;
   ws: number;
+  wss: number;
 }
 
 export interface BrokerOptions {
@@ -17,6 +22,8 @@ export interface BrokerOptions {
   ports?: Partial<BrokerPorts>;
   /** Passwords by username. When set, every client must sign in. */
   logins?: Record<string, string>;
+  /** For the `tls` and `wss` listeners. Defaults to the server certificate issued by the test CA. */
+  tlsOptions?: TlsOptions;
 }
 
 export interface ClientMessage {
@@ -70,7 +77,11 @@ function createAccessRules(logins: BrokerOptions['logins']): AedesOptions {
  * Starts a silent MQTT 3.1.1 broker on the loopback interface. WebSocket clients use the path `/mqtt`.
  * Subscriptions under `secret/` are rejected.
  */
-export async function startBroker({ ports = {}, logins }: BrokerOptions = {}): Promise<RunningBroker> {
+export async function startBroker({
+  ports = {},
+  logins,
+  tlsOptions = readServerCredentials(),
+}: BrokerOptions = {}): Promise<RunningBroker> {
   const aedes = await Aedes.createBroker(createAccessRules(logins));
   const listeners: Listener[] = [];
   const clientMessages: ClientMessage[] = [];
@@ -104,7 +115,9 @@ export async function startBroker({ ports = {}, logins }: BrokerOptions = {}): P
     host: BROKER_HOST,
     ports: {
       tcp: await addListener(startTcpListener(ports.tcp ?? 0, aedes.handle)),
+      tls: await addListener(startTcpListener(ports.tls ?? 0, aedes.handle, tlsOptions)),
       ws: await addListener(startWebSocketListener(ports.ws ?? 0, aedes.handle)),
+      wss: await addListener(startWebSocketListener(ports.wss ?? 0, aedes.handle, tlsOptions)),
     },
     clientMessages,
     aedes,

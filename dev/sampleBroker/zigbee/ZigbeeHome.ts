@@ -24,7 +24,7 @@ export class ZigbeeHome {
   private readonly baseTopic: string;
   private readonly majorVersion: BridgeMajorVersion;
   private devices: SampleDevice[];
-  private permitJoinTimer: NodeJS.Timeout | undefined;
+  private permitJoinTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly removeListener: () => void;
 
   private constructor(
