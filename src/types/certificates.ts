@@ -59,5 +59,4 @@ export type CertificateErrorCode =
   | 'unsupportedEncryption'
   | 'tooManyIterations'
   | 'tooManyCertificates'
-  | 'passphraseRequired'
   | 'wrongPassphrase';

@@ -3,16 +3,16 @@ import { Buffer } from 'buffer';
 import type { KeyAlgorithm, ParsedCertificate } from '../../types/certificates';
 import type { Asn1Node } from './asn1';
 import { decodeDer, getChildren, getContent, getOid, hasContextTag, toBytes, toByteString } from './asn1';
-import { parseOrThrow } from './certificateError';
+import { parseOrThrow } from './CertificateError';
 import { forge } from './forge';
 import { formatIpAddress, normalizeIpAddress } from './ipAddress';
+import { OIDS } from './oids';
 
 // Structure and tags: RFC 5280, sections 4.1 and 4.2.1.6.
 const VERSION_TAG = 0;
 const EXTENSIONS_TAG = 3;
 const DNS_NAME_TAG = 2;
 const IP_ADDRESS_TAG = 7;
-const SUBJECT_ALT_NAME_OID = '2.5.29.17';
 
 const ATTRIBUTE_TYPES: Record<string, string> = {
   '2.5.4.3': 'CN',
@@ -27,9 +27,9 @@ const ATTRIBUTE_TYPES: Record<string, string> = {
 };
 
 const KEY_ALGORITHMS: Record<string, KeyAlgorithm> = {
-  '1.2.840.113549.1.1.1': 'rsa',
-  '1.2.840.10045.2.1': 'ec',
-  '1.3.101.112': 'ed25519',
+  [OIDS.rsaEncryption]: 'rsa',
+  [OIDS.ecPublicKey]: 'ec',
+  [OIDS.ed25519]: 'ed25519',
 };
 
 interface NameAttribute {
@@ -39,7 +39,7 @@ interface NameAttribute {
 
 type ServerNames = Pick<ParsedCertificate, 'dnsNames' | 'ipAddresses'>;
 
-export function getKeyAlgorithm(algorithmIdentifier: Asn1Node): KeyAlgorithm {
+function getKeyAlgorithm(algorithmIdentifier: Asn1Node): KeyAlgorithm {
   return KEY_ALGORITHMS[getOid(getChildren(algorithmIdentifier)[0])] ?? 'other';
 }
 
@@ -82,7 +82,7 @@ function findSubjectAltNames(optionalFields: Asn1Node[]): Asn1Node[] | undefined
     .filter((field) => hasContextTag(field, EXTENSIONS_TAG))
     .flatMap((field) => getChildren(getChildren(field)[0]))
     .map(getChildren)
-    .find(([extensionId]) => getOid(extensionId) === SUBJECT_ALT_NAME_OID);
+    .find(([extensionId]) => getOid(extensionId) === OIDS.subjectAltName);
   return extensionFields && getChildren(decodeDer(getContent(extensionFields[extensionFields.length - 1])));
 }
 
