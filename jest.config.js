@@ -1,5 +1,5 @@
 /** Packages that are published only as ES modules, which Jest must transform. */
-const ES_MODULE_PACKAGES = ['aedes', 'd3-.*', 'internmap'];
+const ES_MODULE_PACKAGES = ['aedes', 'd3-.*', 'internmap', 'cbor2', '@cto.af/wtf8', 'image-meta'];
 
 function createNodeProject(displayName, testMatch) {
   return {
