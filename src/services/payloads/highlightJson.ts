@@ -11,7 +11,7 @@ export interface JsonToken {
 const TOKEN_PATTERN = /"[^"\\\n]*(?:\\.?[^"\\\n]*)*"?|\s+|[{}[\],:]|[^\s{}[\],:"]+/g;
 const LITERALS = ['true', 'false', 'null'];
 
-function getTokenType(token: string, isKeyExpected: boolean): JsonTokenType {
+export function getJsonTokenType(token: string, isKeyExpected: boolean): JsonTokenType {
   if (token[0] === '"') {
     return isKeyExpected ? 'key' : 'string';
   }
@@ -30,7 +30,7 @@ export function highlightJson(text: string): JsonToken[] {
   let isKeyExpected = false;
   let start = 0;
   return (text.match(TOKEN_PATTERN) ?? []).map((tokenText) => {
-    const token = { type: getTokenType(tokenText, isKeyExpected), text: tokenText, start };
+    const token = { type: getJsonTokenType(tokenText, isKeyExpected), text: tokenText, start };
     start += tokenText.length;
     if (tokenText === '{' || tokenText === '[') {
       openBrackets.push(tokenText);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { jsonTextArbitrary } from '../../../dev/testing/jsonTextArbitrary';
-import { formatJson } from './jsonLines';
+import { extractJsonValue, formatJson } from './jsonLines';
 
 test('keeps digits, key order and repeated keys', () => {
   expect(formatJson('{"id":9007199254740993,"v":5.0,"1":[],"v":{ }}')).toBe(
@@ -27,4 +27,12 @@ test('indents as JSON.stringify does', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['a number with its digits', '9007199254740993', '9007199254740993'],
+  ['a string without quotes and escapes', '"a\\"\\u00fc"', 'a"ü'],
+  ['an object as it was sent', '{"v": 5.0,"v":[ ]}', '{"v": 5.0,"v":[ ]}'],
+])('extracts %s', (_description, source, expectedText) => {
+  expect(extractJsonValue(`{"a":${source},"b":2}`, 5)).toBe(expectedText);
 });

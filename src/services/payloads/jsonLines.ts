@@ -10,6 +10,7 @@ import {
   QUOTE,
   skipWhitespace,
 } from './jsonScanner';
+import { parseJson } from './parseJson';
 
 const INDENT = '  ';
 
@@ -32,10 +33,8 @@ function isClosingBracket(code: number): boolean {
   return code === CLOSE_BRACE || code === CLOSE_BRACKET;
 }
 
-/** Reads the line after `previousLine`, or the first line. `text` must be valid JSON or a prefix of it. */
-export function readJsonLine(text: string, previousLine: JsonLine | undefined): JsonLine {
-  const start = previousLine ? previousLine.nextStart : skipWhitespace(text, 0);
-  let depth = previousLine ? previousLine.depth + (previousLine.kind === 'open' ? 1 : 0) : 0;
+function readJsonLine(text: string, start: number, openBracketCount: number): JsonLine {
+  let depth = openBracketCount;
   let kind: JsonLine['kind'] = 'value';
   let keyEnd = start;
   let valueStart = start;
@@ -69,7 +68,20 @@ export function readJsonLine(text: string, previousLine: JsonLine | undefined): 
   return { kind, depth, start, keyEnd, valueStart, valueEnd, hasComma, nextStart };
 }
 
-function findTokenEnd(text: string, start: number): number {
+/** Yields the lines of the value or member at `start`. `text` must be valid JSON or a prefix of it. */
+export function* readJsonLines(text: string, start = 0): Generator<JsonLine, void> {
+  let offset = skipWhitespace(text, start);
+  let openBracketCount = 0;
+  do {
+    const line = readJsonLine(text, offset, openBracketCount);
+    yield line;
+    offset = Math.max(line.nextStart, offset + 1);
+    openBracketCount = line.depth + (line.kind === 'open' ? 1 : 0);
+  } while (openBracketCount > 0 && offset < text.length);
+}
+
+/** Returns the offset after the token at `start`. An unterminated string ends with the text. */
+export function findTokenEnd(text: string, start: number): number {
   const code = text.charCodeAt(start);
   if (code === QUOTE) {
     const end = findStringEnd(text, start);
@@ -88,12 +100,21 @@ export function getJsonLineValue(text: string, line: JsonLine): string {
 /** Pretty-prints valid JSON. Only whitespace between tokens changes. */
 export function formatJson(text: string): string {
   const formattedLines: string[] = [];
-  let line: JsonLine | undefined;
-  do {
-    line = readJsonLine(text, line);
+  for (const line of readJsonLines(text)) {
     const key = line.keyEnd > line.start ? `${text.slice(line.start, line.keyEnd)}: ` : '';
     const comma = line.hasComma ? ',' : '';
     formattedLines.push(INDENT.repeat(line.depth) + key + getJsonLineValue(text, line) + comma);
-  } while (line.nextStart < text.length && line.nextStart > line.start);
+  }
   return formattedLines.join('\n');
+}
+
+/** Returns what copying the value at `valueStart` gives: a string's content, or any other value's source. */
+export function extractJsonValue(text: string, valueStart: number): string {
+  let valueEnd = valueStart;
+  for (const line of readJsonLines(text, valueStart)) {
+    valueEnd = line.valueEnd;
+  }
+  const source = text.slice(valueStart, valueEnd);
+  const node = source[0] === '"' ? parseJson(source).root : undefined;
+  return node?.type === 'string' ? node.text : source;
 }
