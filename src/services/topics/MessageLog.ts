@@ -1,3 +1,5 @@
+import TinyQueue from 'tinyqueue';
+
 import type { MessageProperties } from '../../types/mqtt';
 import type { Message } from '../../types/topics';
 import type { LogEntry, TopicNode } from './topicNode';
@@ -17,6 +19,10 @@ function getPropertiesByteCount(properties: MessageProperties): number {
   return byteCount;
 }
 
+function createOldestFirstQueue(): TinyQueue<LogEntry> {
+  return new TinyQueue<LogEntry>([], (firstEntry, secondEntry) => firstEntry.id - secondEntry.id);
+}
+
 /**
  * One broker's messages in arrival order. A dropped message leaves an empty entry until the next
  * compaction, so dropping is O(1) and a message ID is found by binary search.
@@ -29,7 +35,7 @@ export class MessageLog {
   /** Every stored entry before this index was its topic's latest when eviction passed it. */
   private evictionIndex = 0;
   /** Entries before `evictionIndex` whose topic has received a newer message since. */
-  private supersededEntries: LogEntry[] = [];
+  private supersededEntries = createOldestFirstQueue();
   private lastSparedId = 0;
   /** For each priority, no topic of that priority or a lower one has its latest entry before the index. */
   private topicEvictionIndexes = [0, 0, 0];
@@ -143,7 +149,7 @@ export class MessageLog {
     this.entries = this.entries.filter((entry) => entry.message !== undefined);
     this.evictionIndex = 0;
     this.lastSparedId = 0;
-    this.supersededEntries = [];
+    this.supersededEntries = createOldestFirstQueue();
     this.resetTopicEviction();
   }
 }
