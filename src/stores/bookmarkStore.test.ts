@@ -48,17 +48,20 @@ test('moves a reopened topic to the front of the recents', async () => {
   expect(store.getState().recents).toEqual([LAMP, FACTORY_LAMP]);
 });
 
-test.each(['', 'a/b ', '%2F/?/&/../💡', '__proto__'])('restores the bookmarks of "%s" after a restart', async (path) => {
-  const { dependencies } = createTestDependencies();
-  const reference = { brokerId: 'home', path };
-  const { toggleFavorite, recordRecent } = (await loadStore(dependencies)).getState();
-  await toggleFavorite(reference);
-  await recordRecent(reference);
+test.each(['', 'a/b ', '%2F/?/&/../💡', '__proto__'])(
+  'restores the bookmarks of "%s" after a restart',
+  async (path) => {
+    const { dependencies } = createTestDependencies();
+    const reference = { brokerId: 'home', path };
+    const { toggleFavorite, recordRecent } = (await loadStore(dependencies)).getState();
+    await toggleFavorite(reference);
+    await recordRecent(reference);
 
-  const restartedStore = await loadStore(dependencies);
+    const restartedStore = await loadStore(dependencies);
 
-  expect(restartedStore.getState()).toMatchObject({ favorites: [reference], recents: [reference] });
-});
+    expect(restartedStore.getState()).toMatchObject({ favorites: [reference], recents: [reference] });
+  },
+);
 
 test("removes a deleted broker's favorites and recents", async () => {
   const store = await loadStore();

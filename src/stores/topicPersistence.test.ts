@@ -32,7 +32,11 @@ afterEach(() => {
 
 describe('after a restart', () => {
   test.each([
-    { name: 'binary bytes and its real age', payload: Uint8Array.of(0, 255, 16), receivedAt: 1_700_000_000_123 },
+    {
+      name: 'binary bytes and its real age',
+      payload: Uint8Array.of(0, 255, 16),
+      receivedAt: 1_700_000_000_123,
+    },
     { name: 'an empty payload', qos: 2 as const, retain: true },
     { name: 'the size of a payload too large to load', size: 100_000_000 },
     { name: 'a topic of 65,535 bytes', topic: 'x'.repeat(65_535) },
@@ -46,7 +50,11 @@ describe('after a restart', () => {
         messageExpirySec: 0,
         isUtf8Payload: true,
         subscriptionIdentifiers: [7],
-        userProperties: [{ key: 'b', value: '1' }, { key: '1', value: '2' }, { key: 'b', value: '3' }],
+        userProperties: [
+          { key: 'b', value: '1' },
+          { key: '1', value: '2' },
+          { key: 'b', value: '3' },
+        ],
       },
     },
   ])('the last message has $name', async ({ name: _name, ...fields }) => {

@@ -7,7 +7,7 @@ function encodeNumber(_match: string, digits: string): string {
 }
 
 /** Plain string keys sort natively. `Intl.Collator` on Hermes calls into the platform per comparison. */
-function createSortKey(segment: string): string {
+export function createSortKey(segment: string): string {
   return segment.toLowerCase().replace(/0*(\d+)/g, encodeNumber) + KEY_SEPARATOR + segment;
 }
 

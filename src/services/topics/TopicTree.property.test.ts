@@ -18,7 +18,8 @@ class NaiveHistory {
   addMessage(topic: string) {
     this.messages.push({ id: (this.lastId += 1), topic });
     this.messageCounts.set(topic, (this.messageCounts.get(topic) ?? 0) + 1);
-    if (this.getHistory(topic).length > LIMITS.maxMessagesPerTopic) this.dropMessage(this.getHistory(topic)[0]);
+    if (this.getHistory(topic).length > LIMITS.maxMessagesPerTopic)
+      this.dropMessage(this.getHistory(topic)[0]);
     if (this.messages.length <= LIMITS.maxMessageCount) return;
     const olderMessage = this.messages.find((message) => this.getHistory(message.topic).at(-1) !== message);
     this.dropMessage(olderMessage ?? this.messages[0]);
@@ -83,10 +84,17 @@ const pathArbitrary = fc
 
 function createOperationsArbitrary(minLength: number) {
   const kindArbitrary = fc.oneof({ weight: 12, arbitrary: fc.constant('add') }, fc.constant('removeBranch'));
-  return fc.array(fc.record({ kind: kindArbitrary, path: pathArbitrary }), { minLength, maxLength: 2 * minLength });
+  return fc.array(fc.record({ kind: kindArbitrary, path: pathArbitrary }), {
+    minLength,
+    maxLength: 2 * minLength,
+  });
 }
 
-function applyOperation(tree: TopicTree, history: NaiveHistory, { kind, path }: { kind: string; path: string }) {
+function applyOperation(
+  tree: TopicTree,
+  history: NaiveHistory,
+  { kind, path }: { kind: string; path: string },
+) {
   if (kind === 'add') {
     tree.addMessage(createMessage({ topic: path }));
     history.addMessage(path);
@@ -105,7 +113,9 @@ test.each([
     const history = new NaiveHistory();
     for (const operation of operations) {
       applyOperation(tree, history, operation);
-      expect(JSON.stringify(describeTree(new TopicTreeReader(tree)))).toBe(JSON.stringify(describeExpectedTree(history)));
+      expect(JSON.stringify(describeTree(new TopicTreeReader(tree)))).toBe(
+        JSON.stringify(describeExpectedTree(history)),
+      );
     }
   });
 
@@ -123,7 +133,10 @@ test('pages through the log from any message ID', () => {
       history.messages.filter(({ id }) => id > messageId).slice(0, 3),
     );
     expect(reader.getMessagesBefore(messageId, 3)).toMatchObject(
-      history.messages.filter(({ id }) => id < messageId).reverse().slice(0, 3),
+      history.messages
+        .filter(({ id }) => id < messageId)
+        .reverse()
+        .slice(0, 3),
     );
   });
 
@@ -131,17 +144,21 @@ test('pages through the log from any message ID', () => {
 });
 
 test('a snapshot equals the tree as it was, whatever arrives later', () => {
-  const property = fc.property(createOperationsArbitrary(20), createOperationsArbitrary(20), (before, after) => {
-    const tree = new TopicTree(LIMITS);
-    const history = new NaiveHistory();
-    before.forEach((operation) => applyOperation(tree, history, operation));
-    const expectedTree = describeExpectedTree(history);
+  const property = fc.property(
+    createOperationsArbitrary(20),
+    createOperationsArbitrary(20),
+    (before, after) => {
+      const tree = new TopicTree(LIMITS);
+      const history = new NaiveHistory();
+      before.forEach((operation) => applyOperation(tree, history, operation));
+      const expectedTree = describeExpectedTree(history);
 
-    const snapshot = tree.createSnapshot();
-    after.forEach((operation) => applyOperation(tree, history, operation));
+      const snapshot = tree.createSnapshot();
+      after.forEach((operation) => applyOperation(tree, history, operation));
 
-    expect(describeTree(new TopicTreeReader(snapshot))).toEqual(expectedTree);
-  });
+      expect(describeTree(new TopicTreeReader(snapshot))).toEqual(expectedTree);
+    },
+  );
 
   fc.assert(property, { seed: 1 });
 });

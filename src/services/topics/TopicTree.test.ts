@@ -76,7 +76,14 @@ describe('sort order', () => {
   test('sorts names naturally and ignores case', () => {
     const reader = createTopicReader(['sensor10', 'Zone', 'sensor2', 'attic', 'sensor02b', 'sensor']);
 
-    expect(reader.getChildPaths(null, 'name')).toEqual(['attic', 'sensor', 'sensor2', 'sensor02b', 'sensor10', 'Zone']);
+    expect(reader.getChildPaths(null, 'name')).toEqual([
+      'attic',
+      'sensor',
+      'sensor2',
+      'sensor02b',
+      'sensor10',
+      'Zone',
+    ]);
   });
 
   test('sorts 10,000 siblings that arrive in reverse', () => {
@@ -95,11 +102,19 @@ describe('sort order', () => {
   });
 
   test('sorts by the latest message of each branch', () => {
-    expect(createTopicReader(['a/x', 'b', 'c', 'a/y']).getChildPaths(null, 'latest')).toEqual(['a', 'c', 'b']);
+    expect(createTopicReader(['a/x', 'b', 'c', 'a/y']).getChildPaths(null, 'latest')).toEqual([
+      'a',
+      'c',
+      'b',
+    ]);
   });
 
   test('sorts by the message count of each branch, then by name', () => {
-    expect(createTopicReader(['b', 'c/x', 'c/y', 'a']).getChildPaths(null, 'busiest')).toEqual(['c', 'a', 'b']);
+    expect(createTopicReader(['b', 'c/x', 'c/y', 'a']).getChildPaths(null, 'busiest')).toEqual([
+      'c',
+      'a',
+      'b',
+    ]);
   });
 });
 
@@ -119,12 +134,23 @@ describe('history', () => {
   });
 
   test.each([
-    { name: 'skips an equal retained message', messages: [{ text: 'ON', retain: true }], expectedTexts: ['ON'] },
-    { name: 'stores a changed retained message', messages: [{ text: 'NO', retain: true }], expectedTexts: ['ON', 'NO'] },
+    {
+      name: 'skips an equal retained message',
+      messages: [{ text: 'ON', retain: true }],
+      expectedTexts: ['ON'],
+    },
+    {
+      name: 'stores a changed retained message',
+      messages: [{ text: 'NO', retain: true }],
+      expectedTexts: ['ON', 'NO'],
+    },
     { name: 'stores an equal live message', messages: [{ text: 'ON' }], expectedTexts: ['ON', 'ON'] },
     {
       name: 'skips only the first equal retained message',
-      messages: [{ text: 'ON', retain: true }, { text: 'ON', retain: true }],
+      messages: [
+        { text: 'ON', retain: true },
+        { text: 'ON', retain: true },
+      ],
       expectedTexts: ['ON', 'ON'],
     },
   ])('$name after a reconnect', ({ messages, expectedTexts }) => {
