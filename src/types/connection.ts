@@ -18,3 +18,10 @@ export interface ConnectionState {
   /** True after reason 0x8E or repeated short connections. */
   readonly isClientIdConflictSuspected: boolean;
 }
+
+export const DISCONNECTED_STATE: ConnectionState = {
+  status: 'disconnected',
+  attemptCount: 0,
+  subscriptions: [],
+  isClientIdConflictSuspected: false,
+};

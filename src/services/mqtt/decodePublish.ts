@@ -1,9 +1,7 @@
 import type { MessageProperties, MqttMessage, Qos } from '../../types/mqtt';
+import { decodeLatin1 } from '../payloads/textEncoding';
 import { MqttError } from './MqttError';
 import type { RawPacket } from './PacketSplitter';
-
-/** `apply` puts each byte on the call stack, which is small on a phone. */
-const MAX_ARGUMENT_COUNT = 4_096;
 
 const MAX_VARIABLE_INTEGER_SHIFT = 21;
 
@@ -29,11 +27,6 @@ function createMalformedError(problem: string): MqttError {
 /** Hermes creates a view three times as fast with the constructor as with `subarray`. */
 function createView(bytes: Uint8Array, start: number, end: number): Uint8Array {
   return new Uint8Array(bytes.buffer, bytes.byteOffset + start, end - start);
-}
-
-function decodeLatin1(view: Uint8Array): string {
-  if (view.length <= MAX_ARGUMENT_COUNT) return String.fromCharCode.apply(null, view as unknown as number[]);
-  return decodeLatin1(view.subarray(0, MAX_ARGUMENT_COUNT)) + decodeLatin1(view.subarray(MAX_ARGUMENT_COUNT));
 }
 
 /** Runs entirely in the engine. On Hermes, `Buffer` and `TextDecoder` loop over each byte in JavaScript. */
