@@ -1,5 +1,6 @@
 import type { Subscription } from '../../types/broker';
 import type { MqttClient } from '../../types/mqtt';
+import type { RequiredUpdate } from './brokerChanges';
 import { MqttError } from './MqttError';
 import { ReconnectingClient, type ReconnectingClientContext } from './ReconnectingClient';
 
@@ -23,6 +24,11 @@ export class BrokerConnection {
 
   constructor(private readonly context: BrokerConnectionContext) {
     this.connection = new ReconnectingClient(context);
+  }
+
+  /** True while the broker is connected, or being connected, because the user asked for it. */
+  get isKeptConnected(): boolean {
+    return this.connection.isReconnectEnabled && this.connection.isActive;
   }
 
   /** Connects and stays connected. While reconnecting, it retries at once. */
@@ -67,10 +73,12 @@ export class BrokerConnection {
     };
   }
 
-  handleSettingsChange({ requiresReconnect }: { requiresReconnect: boolean }): void {
+  /** Also retries a failed connection, since the change is the user's attempt to repair it. */
+  handleSettingsChange(requiredUpdate: RequiredUpdate): void {
     const { connection } = this;
     if (!connection.isReconnectEnabled) return;
-    if (requiresReconnect) connection.start(false);
+    const isAwaitingNetwork = connection.isActive && connection.state.lastError?.code === 'noNetwork';
+    if (requiredUpdate === 'reconnect' && !isAwaitingNetwork) connection.start(false);
     else connection.retryNow();
     this.updateSubscriptions();
   }

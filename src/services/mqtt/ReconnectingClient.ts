@@ -1,6 +1,12 @@
 import type { Subscription } from '../../types/broker';
 import { DISCONNECTED_STATE, type ConnectionState } from '../../types/connection';
-import type { ConnectionFailure, ConnectOptions, ConnectResult, MqttClient, MqttMessage } from '../../types/mqtt';
+import type {
+  ConnectionFailure,
+  ConnectOptions,
+  ConnectResult,
+  MqttClient,
+  MqttMessage,
+} from '../../types/mqtt';
 import { Deferred } from './Deferred';
 import { MqttError, toConnectionFailure } from './MqttError';
 import { getReconnectDelayMs, isRetryable } from './reconnectPolicy';
