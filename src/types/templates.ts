@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { qosSchema } from './brokerSchema';
+import type { ConnectionFailure, PublishResult } from './mqtt';
 
 export const payloadModeSchema = z.enum(['text', 'json', 'hex']);
 
@@ -44,3 +45,9 @@ export interface RecentPublish {
   publishedAt: number;
   draft: PublishDraft;
 }
+
+export type PublishOutcome =
+  | { status: 'delivered'; result: PublishResult }
+  | { status: 'failed'; failure: ConnectionFailure }
+  /** The draft has a validation problem or its broker is gone. Nothing was sent. */
+  | { status: 'invalid' };
