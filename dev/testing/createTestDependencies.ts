@@ -4,6 +4,7 @@ import { createMqttClient } from '../../src/services/mqtt/createMqttClient';
 import type { AppDependencies, NetworkType, PickedFile, SharedFile } from '../../src/types/dependencies';
 import { adaptSqlJsDatabase } from '../storage/sqlJsDatabase';
 import { openNodeSocket } from '../transport/nodeSocket';
+import { createTestQuickActions } from './createTestQuickActions';
 
 function createEmitter<Value>() {
   const listeners = new Set<(value: Value) => void>();
@@ -41,6 +42,8 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     /** The picker returns these in order, then acts as canceled. */
     filesToPick: [] as PickedFile[],
     sharedFiles: [] as Awaited<ReturnType<typeof readSharedFile>>[],
+    quickActions: createTestQuickActions(),
+    openedUrls: [] as string[],
     setAppState: appStateEmitter.emit,
     setNetworkType(newNetworkType: NetworkType) {
       networkType = newNetworkType;
@@ -82,6 +85,9 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
       },
       shareFile: async (file) => void device.sharedFiles.push(await readSharedFile(file)),
     },
+    quickActions: device.quickActions,
+    openUrl: async (url) => void device.openedUrls.push(url),
+    HighlightedInput: () => null,
     ...overrides,
   };
 

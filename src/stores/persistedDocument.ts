@@ -44,13 +44,11 @@ export function createPersistedDocument<Value>({
   }
 
   function reportFailure(): void {
-    noticeStore
-      .getState()
-      .addNotice({
-        kind: failureKind,
-        subject,
-        startOver: failureKind === 'unreadable' ? startOver : undefined,
-      });
+    noticeStore.getState().addNotice({
+      kind: failureKind,
+      subject,
+      startOver: failureKind === 'unreadable' ? startOver : undefined,
+    });
   }
 
   async function writeValue(value: Value): Promise<void> {

@@ -1,4 +1,6 @@
+import type { HighlightedInput } from './highlightedInput';
 import type { MqttClient } from './mqtt';
+import type { OpenUrl, QuickActions } from './shortcuts';
 import type { OpenSocket } from './transport';
 
 /** The subset of AsyncStorage in use. */
@@ -74,4 +76,7 @@ export interface AppDependencies {
   networkMonitor: NetworkMonitor;
   appStateMonitor: AppStateMonitor;
   fileExchange: FileExchange;
+  quickActions: QuickActions;
+  openUrl: OpenUrl;
+  HighlightedInput: HighlightedInput;
 }

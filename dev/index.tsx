@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '../src/components/app/createApp';
+import { createPreviewDependencies } from './preview/createPreviewDependencies';
+
+registerRootComponent(createApp(createPreviewDependencies(), require.context('../src/app', true, /\.tsx?$/)));

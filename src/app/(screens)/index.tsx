@@ -1,0 +1,1 @@
+export { BrokerListScreen as default } from '../../components/brokers/BrokerListScreen';

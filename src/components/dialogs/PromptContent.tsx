@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+
+import { TextField } from '../ui/TextField';
+import { ConfirmContent } from './ConfirmContent';
+
+export interface PromptOptions {
+  title: string;
+  message?: string;
+  /** The field's accessible name and placeholder. */
+  label: string;
+  initialValue?: string;
+  confirmLabel: string;
+  isSecure?: boolean;
+  /** Runs on submit. A returned message is shown beside the field, and the prompt stays open. */
+  findError?: (value: string) => string | undefined | Promise<string | undefined>;
+}
+
+export function PromptContent({
+  label,
+  initialValue = '',
+  isSecure = false,
+  findError,
+  onAnswer,
+  ...confirmOptions
+}: PromptOptions & { onAnswer: (value: string | undefined) => void }): ReactNode {
+  const [value, setValue] = useState(initialValue);
+  const [error, setError] = useState<string>();
+  const [isChecking, setIsChecking] = useState(false);
+
+  async function submitValue(): Promise<void> {
+    if (isChecking) {
+      return;
+    }
+    setIsChecking(true);
+    const foundError = await findError?.(value);
+    setIsChecking(false);
+    setError(foundError);
+    if (foundError === undefined) {
+      onAnswer(value);
+    }
+  }
+
+  return (
+    <ConfirmContent
+      {...confirmOptions}
+      onAnswer={(isConfirmed) => (isConfirmed ? submitValue() : onAnswer(undefined))}
+    >
+      <TextField
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={setValue}
+        error={error}
+        secureTextEntry={isSecure}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitValue}
+      />
+    </ConfirmContent>
+  );
+}

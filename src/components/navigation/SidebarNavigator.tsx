@@ -1,0 +1,33 @@
+import { Drawer } from 'expo-router/drawer';
+import type { ReactNode } from 'react';
+
+import { useColors } from '../theme/ThemeContext';
+import { SIDEBAR_WIDTH, useIsTablet } from './useIsTablet';
+
+const PHONE_DRAWER_WIDTH = 290;
+
+/** Puts the sidebar beside the screens on a tablet, and in a drawer on a phone. */
+export function SidebarNavigator(): ReactNode {
+  const colors = useColors();
+  const isTablet = useIsTablet();
+
+  return (
+    <Drawer
+      drawerContent={() => null}
+      screenOptions={{
+        headerShown: false,
+        drawerType: isTablet ? 'permanent' : 'front',
+        // An edge swipe is the system's back gesture, so only a button opens the drawer.
+        swipeEdgeWidth: 0,
+        overlayColor: colors.scrim,
+        overlayAccessibilityLabel: 'Close sidebar',
+        sceneStyle: { backgroundColor: colors.background },
+        drawerStyle: {
+          width: isTablet ? SIDEBAR_WIDTH : PHONE_DRAWER_WIDTH,
+          backgroundColor: colors.background,
+          borderRightColor: colors.border,
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { createThemedStyles } from '../theme/ThemeContext';
+import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** Looks like a search field, fills a `BottomBar` and opens the search screen. */
+export function SearchButton({ onPress }: { onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable feedback="highlight" onPress={onPress} style={styles.button}>
+      <Icon name="search" />
+      <AppText
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.label}
+      >
+        Search topics and payloads
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 48,
+    paddingLeft: 14,
+    paddingRight: SPACING.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { FieldMessage, type FieldMessages } from './FieldMessage';
+import { ROW_MIN_HEIGHT, ROW_PADDING } from './Row';
+
+export interface TextFieldRowProps extends AppTextInputProps, FieldMessages {
+  /** Puts the label above the input, for long values. Large text always does. */
+  isStacked?: boolean;
+  /** A control after the input, such as an `IconButton`. */
+  accessory?: ReactNode;
+}
+
+/** A labelled text input as one line of a `Section`, with its error beside it. */
+export function TextFieldRow({
+  label,
+  error,
+  warning,
+  hint,
+  isStacked = false,
+  accessory,
+  style,
+  ...inputProps
+}: TextFieldRowProps): ReactNode {
+  const hasLabelAbove = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE || isStacked;
+
+  return (
+    <View style={styles.row}>
+      {hasLabelAbove && (
+        <AppText variant="secondary" style={styles.labelAbove} aria-hidden>
+          {label}
+        </AppText>
+      )}
+      <View style={styles.line}>
+        {!hasLabelAbove && (
+          <AppText style={styles.labelBeside} aria-hidden>
+            {label}
+          </AppText>
+        )}
+        <AppTextInput
+          label={label}
+          isInvalid={Boolean(error)}
+          style={[styles.input, !hasLabelAbove && styles.trailingInput, style]}
+          {...inputProps}
+        />
+        {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
+      </View>
+      <FieldMessage error={error} warning={warning} hint={hint} style={styles.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: ROW_MIN_HEIGHT, justifyContent: 'center', paddingHorizontal: ROW_PADDING },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  labelAbove: { marginTop: SPACING.md, marginBottom: -SPACING.sm },
+  labelBeside: { marginRight: SPACING.md },
+  input: { flex: 1 },
+  trailingInput: { textAlign: 'right' },
+  accessory: { marginRight: -SPACING.md },
+  message: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
+});

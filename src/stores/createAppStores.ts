@@ -1,0 +1,75 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AppDependencies } from '../types/dependencies';
+import { type BookmarkState, createBookmarkStore } from './bookmarkStore';
+import { type BrokerState, createBrokerStore } from './brokerStore';
+import { type CertificateState, createCertificateStore } from './certificateStore';
+import { type ConnectionStoreState, createConnectionStore } from './connectionStore';
+import { createNoticeStore, type NoticeState } from './noticeStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createTemplateStore, type TemplateState } from './templateStore';
+import { createTopicStore, type TopicState } from './topicStore';
+
+export interface AppStores {
+  noticeStore: StoreApi<NoticeState>;
+  settingsStore: StoreApi<SettingsState>;
+  brokerStore: StoreApi<BrokerState>;
+  certificateStore: StoreApi<CertificateState>;
+  bookmarkStore: StoreApi<BookmarkState>;
+  templateStore: StoreApi<TemplateState>;
+  topicStore: StoreApi<TopicState>;
+  connectionStore: StoreApi<ConnectionStoreState>;
+}
+
+/** The optional actions through which a store takes part in launch, broker deletion and shutdown. */
+interface StoreLifecycle {
+  load?(): Promise<void>;
+  removeBroker?(brokerId: string): Promise<void>;
+  dispose?(): void;
+}
+
+/** The stores are listed in dependency order: each one reads only those before it. */
+export function createAppStores(dependencies: AppDependencies): AppStores {
+  const noticeStore = createNoticeStore();
+  const settingsStore = createSettingsStore({ dependencies, noticeStore });
+  const brokerStore = createBrokerStore({ dependencies, noticeStore });
+  const certificateStore = createCertificateStore({ dependencies, noticeStore });
+  const bookmarkStore = createBookmarkStore({ dependencies, noticeStore });
+  const templateStore = createTemplateStore({ dependencies, noticeStore });
+  const topicStore = createTopicStore({ dependencies, noticeStore, bookmarkStore });
+  const connectionStore = createConnectionStore({ dependencies, brokerStore, certificateStore, topicStore });
+
+  return {
+    noticeStore,
+    settingsStore,
+    brokerStore,
+    certificateStore,
+    bookmarkStore,
+    templateStore,
+    topicStore,
+    connectionStore,
+  };
+}
+
+function getLifecycles(stores: AppStores): StoreLifecycle[] {
+  return Object.values(stores).map((store: StoreApi<StoreLifecycle>) => store.getState());
+}
+
+export async function loadAppStores(stores: AppStores): Promise<void> {
+  for (const lifecycle of getLifecycles(stores)) {
+    await lifecycle.load?.();
+  }
+}
+
+/** Disconnects first and removes the broker's own record last, so that a failed deletion can be repeated. */
+export async function deleteBroker(stores: AppStores, brokerId: string): Promise<void> {
+  for (const lifecycle of getLifecycles(stores).reverse()) {
+    await lifecycle.removeBroker?.(brokerId);
+  }
+}
+
+export function disposeAppStores(stores: AppStores): void {
+  for (const lifecycle of getLifecycles(stores).reverse()) {
+    lifecycle.dispose?.();
+  }
+}
