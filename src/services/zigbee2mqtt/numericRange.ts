@@ -1,0 +1,32 @@
+import type { NumericControl } from '../../types/zigbee2mqtt';
+
+/** With more steps, a thumb cannot select a useful value, and the number is typed instead. */
+const MAX_SLIDER_STEP_COUNT = 1_000;
+const MAX_DECIMAL_COUNT = 9;
+
+export interface NumericRange {
+  min: number;
+  max: number;
+}
+
+/** Returns the limits of a control that suits a slider. */
+export function getSliderRange({ min, max, step }: NumericControl): NumericRange | undefined {
+  if (min === undefined || max === undefined) return undefined;
+  return (max - min) / step <= MAX_SLIDER_STEP_COUNT ? { min, max } : undefined;
+}
+
+/** Returns the nearest allowed value, free of the floating-point error of a slider's arithmetic. */
+export function snapToStep({ min, max, step }: NumericControl, value: number): number {
+  const origin = min ?? 0;
+  const snappedValue = origin + Math.round((value - origin) / step) * step;
+  const clampedValue = Math.min(Math.max(snappedValue, min ?? -Infinity), max ?? Infinity);
+  return Number(clampedValue.toFixed(MAX_DECIMAL_COUNT));
+}
+
+/** Parses a typed number, which may have a decimal comma. Returns `undefined` if it is invalid or out of range. */
+export function parseNumericInput({ min, max }: NumericControl, text: string): number | undefined {
+  const normalizedText = text.trim().replace(',', '.');
+  if (!/^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)) return undefined;
+  const value = Number(normalizedText);
+  return value >= (min ?? -Infinity) && value <= (max ?? Infinity) ? value : undefined;
+}
