@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import type { TextSpan } from '../../services/payloads/layout/rowSpans';
+import { createThemedStyles } from '../theme/ThemeContext';
+
+/**
+ * Colors JSON tokens and search matches. Place it inside a text element or a text input. Plain text
+ * and punctuation inherit that element's color and need no element of their own.
+ */
+export function HighlightedSpans({ spans }: { spans: readonly TextSpan[] }): ReactNode {
+  const styles = useStyles();
+  return spans.map(({ type, text, highlight }, index) => {
+    const styleName = highlight ?? type;
+    return styleName === 'plain' || styleName === 'punctuation' ? (
+      text
+    ) : (
+      <Text key={index} style={styles[styleName]}>
+        {text}
+      </Text>
+    );
+  });
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  key: { color: colors.jsonKey },
+  string: { color: colors.jsonString },
+  number: { color: colors.jsonNumber },
+  literal: { color: colors.jsonLiteral },
+  printableByte: { color: colors.jsonKey },
+  zeroByte: { color: colors.textSecondary },
+  match: { color: colors.text, backgroundColor: colors.searchHighlight },
+  activeMatch: { color: colors.surface, backgroundColor: colors.warning },
+}));
