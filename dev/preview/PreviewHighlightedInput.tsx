@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, TextInput, View, type TextStyle } from 'react-native';
 
 import type { HighlightedInputProps } from '../../src/types/highlightedInput';
@@ -8,13 +8,14 @@ const ZERO_WIDTH_SPACE = '\u200b';
 
 /** A browser's textarea has one color, so a transparent one lies over the colored text. */
 export function PreviewHighlightedInput({
-  spans,
+  children,
   style,
   ...inputProps
-}: HighlightedInputProps): ReactElement {
+}: HighlightedInputProps): ReactNode {
   const overlayStyle = {
     color: 'transparent',
     caretColor: inputProps.cursorColor,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     overflow: 'hidden',
   } as TextStyle;
@@ -22,19 +23,10 @@ export function PreviewHighlightedInput({
   return (
     <View>
       <Text aria-hidden style={style}>
-        {spans.map(({ text, color }, index) => (
-          <Text key={index} style={{ color }}>
-            {text}
-          </Text>
-        ))}
+        {children ?? inputProps.value}
         {ZERO_WIDTH_SPACE}
       </Text>
-      <TextInput
-        {...inputProps}
-        multiline
-        value={spans.map(({ text }) => text).join('')}
-        style={[style, StyleSheet.absoluteFill, overlayStyle]}
-      />
+      <TextInput {...inputProps} multiline style={[style, StyleSheet.absoluteFill, overlayStyle]} />
     </View>
   );
 }

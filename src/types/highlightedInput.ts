@@ -1,14 +1,10 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
-export interface ColoredSpan {
-  text: string;
-  color: string;
-}
-
-export interface HighlightedInputProps extends Omit<TextInputProps, 'value' | 'children' | 'multiline'> {
-  /** The input's value is the concatenation of the spans. */
-  spans: ColoredSpan[];
+export interface HighlightedInputProps extends Omit<TextInputProps, 'multiline'> {
+  value: string;
+  /** `value` as styled `Text` elements. Without them the input has one color. */
+  children?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
