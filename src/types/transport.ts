@@ -26,25 +26,28 @@ export interface SocketOptions {
   signal?: AbortSignal;
 }
 
-export type SocketErrorCode =
-  | 'aborted'
-  | 'timeout'
-  | 'hostNotFound'
-  | 'connectionRefused'
-  | 'noRoute'
-  | 'localNetworkDenied'
-  | 'connectionClosed'
-  | 'certificateUntrusted'
-  | 'certificateExpired'
-  | 'certificateNameMismatch'
-  | 'clientCertificateRequired'
-  | 'clientCertificateRejected'
-  | 'notTlsPort'
-  | 'tlsHandshakeFailed'
-  | 'notWebSocketPort'
-  | 'webSocketUpgradeRefused'
-  | 'webSocketProtocolError'
-  | 'socketFailed';
+export const SOCKET_ERROR_CODES = [
+  'aborted',
+  'timeout',
+  'hostNotFound',
+  'connectionRefused',
+  'noRoute',
+  'localNetworkDenied',
+  'connectionClosed',
+  'certificateUntrusted',
+  'certificateExpired',
+  'certificateNameMismatch',
+  'clientCertificateRequired',
+  'clientCertificateRejected',
+  'notTlsPort',
+  'tlsHandshakeFailed',
+  'notWebSocketPort',
+  'webSocketUpgradeRefused',
+  'webSocketProtocolError',
+  'socketFailed',
+] as const;
+
+export type SocketErrorCode = (typeof SOCKET_ERROR_CODES)[number];
 
 /** An open, ordered byte stream. Every rejection is a `SocketError`. */
 export interface ByteSocket {
