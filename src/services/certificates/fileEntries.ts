@@ -56,7 +56,9 @@ function readDerEntries(der: ByteString): FileEntry[] {
 }
 
 function readPemEntries(block: string): FileEntry[] {
-  const [{ type, body, dekInfo }] = forge.pem.decode(block);
+  // An encrypted key's headers end at a blank line, which forge misses if it holds a space.
+  const lines = block.split(/\r\n?|\n/).map((line) => line.trim());
+  const [{ type, body, dekInfo }] = forge.pem.decode(lines.join('\n'));
   if (IGNORED_PEM_LABELS.includes(type)) return [];
   if (type.endsWith('PUBLIC KEY')) throw new CertificateError('publicKeyGiven', `the PEM label is ${type}`);
   if (type === 'OPENSSH PRIVATE KEY')

@@ -69,6 +69,13 @@ test('imports a key and a certificate from one PEM file', () => {
   expect(getSubjectNames(readIdentityFiles([bytes], ''))).toEqual(['sensor-17']);
 });
 
+test('imports an encrypted key whose lines are padded with spaces', () => {
+  const keyText = Buffer.from(readFixture('client-rsa-pkcs1-aes.key').bytes).toString();
+  const files = [readFixture('client-rsa.pem').bytes, Buffer.from(keyText.replaceAll('\n', ' \r\n  '))];
+
+  expectOpenSslToAccept(readIdentityFiles(files, FIXTURE_PASSPHRASE));
+});
+
 test('keeps the chain of a PKCS#12 file in the container for the phone', () => {
   const { pkcs12, passphrase } = importFixtures(['rsa-default.p12'], FIXTURE_PASSPHRASE).identity;
 
