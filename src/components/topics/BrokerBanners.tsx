@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { formatCount } from '../../services/formatting';
+import { formatTopic } from '../../services/topics/formatTopic';
+import type { Broker } from '../../types/broker';
+import { useAppStore } from '../app/useAppStore';
+import { CLIENT_ID_CONFLICT_HINT, describeFailure } from '../connection/describeFailure';
+import { useConnectionState } from '../connection/useConnectionState';
+import { getBrokerEditorHref, getConnectionTestHref } from '../navigation/routes';
+import { SPACING } from '../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { useSubscriptionsSheet } from './useSubscriptionsSheet';
+import { useIsPaused } from './useTopicReader';
+
+/** Past this share of the window's height the banners scroll, so that they never hide the content. */
+const MAX_HEIGHT_FRACTION = 0.3;
+
+function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
+  const { status, lastError } = useConnectionState(broker.id);
+  const connect = useAppStore('connectionStore', (state) => state.connect);
+
+  if (status === 'disconnected') {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-offline"
+        action={{ label: 'Connect', onPress: () => connect(broker.id) }}
+      >
+        Showing the last messages received
+      </Banner>
+    );
+  }
+  if (status === 'connected' || status === 'connecting' || lastError === undefined) return null;
+
+  const { title, detail } = describeFailure(lastError, broker);
+  if (lastError.code === 'noNetwork') {
+    return (
+      <Banner tone="warning" icon="cloud-offline">{`${title}. Showing the last messages received.`}</Banner>
+    );
+  }
+  return (
+    <Banner
+      tone={status === 'failed' ? 'error' : 'warning'}
+      action={{ label: 'Diagnose', onPress: () => router.push(getConnectionTestHref(broker.id)) }}
+    >
+      {lastError.code === 'closedAfterSubscribe' ? detail : title}
+    </Banner>
+  );
+}
+
+function RejectionBanner({ brokerId }: { brokerId: string }): ReactNode {
+  const rejections = useConnectionState(brokerId).subscriptions.filter(({ status }) => status === 'rejected');
+  const showSubscriptions = useSubscriptionsSheet(brokerId);
+  if (rejections.length === 0) return null;
+
+  return (
+    <Banner tone="warning" action={{ label: 'Review', onPress: showSubscriptions }}>
+      The broker rejected{' '}
+      <AppText variant="mono" color="warning">
+        {formatTopic(rejections[0].filter)}
+      </AppText>
+      {rejections.length > 1 && ` and ${rejections.length - 1} more`}
+    </Banner>
+  );
+}
+
+function DroppedTopicsBanner({ brokerId }: { brokerId: string }): ReactNode {
+  const droppedTopicCount = useAppStore(
+    'topicStore',
+    (state) => state.readers[brokerId]?.droppedTopicCount ?? 0,
+  );
+  const showSubscriptions = useSubscriptionsSheet(brokerId);
+  if (droppedTopicCount === 0) return null;
+
+  return (
+    <Banner tone="warning" action={{ label: 'Review', onPress: showSubscriptions }}>
+      {`Dropped ${formatCount(droppedTopicCount, 'quiet topic')} to make room. Subscribe to less to keep them all.`}
+    </Banner>
+  );
+}
+
+interface BrokerBannersProps {
+  broker: Broker;
+  /** False while an empty state describes the connection. */
+  showsConnection: boolean;
+}
+
+export function BrokerBanners({ broker, showsConnection }: BrokerBannersProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const { isClientIdConflictSuspected } = useConnectionState(broker.id);
+  const isPaused = useIsPaused(broker.id);
+  const resume = useAppStore('topicStore', (state) => state.resume);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.scrollView, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
+      contentContainerStyle={styles.banners}
+    >
+      {isPaused && (
+        <Banner
+          tone="accent"
+          icon="pause-circle"
+          action={{ label: 'Resume', onPress: () => resume(broker.id) }}
+        >
+          The view is paused. Messages still arrive.
+        </Banner>
+      )}
+      {showsConnection && <ConnectionBanner broker={broker} />}
+      {isClientIdConflictSuspected && (
+        <Banner
+          tone="warning"
+          action={{ label: 'Edit', onPress: () => router.push(getBrokerEditorHref(broker.id)) }}
+        >
+          {CLIENT_ID_CONFLICT_HINT}
+        </Banner>
+      )}
+      <RejectionBanner brokerId={broker.id} />
+      <DroppedTopicsBanner brokerId={broker.id} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  banners: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

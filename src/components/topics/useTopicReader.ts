@@ -1,0 +1,41 @@
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { TopicReader, TopicSummary } from '../../types/topics';
+import { useAppStore, useAppStores } from '../app/useAppStore';
+import { useIsScreenVisible } from '../navigation/ScreenVisibility';
+
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+/** A screen below others in the stack stays mounted, so it follows the tree only while it is visible. */
+function useReaderSelection<Value>(brokerId: string, selectValue: (reader: TopicReader) => Value): Value {
+  const { topicStore } = useAppStores();
+  const isVisible = useIsScreenVisible();
+  return useSyncExternalStore(isVisible ? topicStore.subscribe : subscribeToNothing, () => {
+    const { readers, emptyReader } = topicStore.getState();
+    return selectValue(readers[brokerId] ?? emptyReader);
+  });
+}
+
+/** Returns the broker's current reader, and renders again with each revision. */
+export function useTopicReader(brokerId: string): TopicReader {
+  return useReaderSelection(brokerId, (reader) => reader);
+}
+
+/** Returns one node of the broker's tree, and renders again only when that node changes. */
+export function useTopicSummary(brokerId: string, path: string): TopicSummary | undefined {
+  return useReaderSelection(
+    brokerId,
+    useShallow((reader: TopicReader) => reader.getTopic(path)),
+  );
+}
+
+export function useHasTopics(brokerId: string): boolean {
+  return useReaderSelection(brokerId, (reader) => reader.topicCount > 0);
+}
+
+export function useIsPaused(brokerId: string): boolean {
+  return useAppStore('topicStore', (state) => state.pausedMessageCounts[brokerId] !== undefined);
+}
