@@ -61,7 +61,7 @@ export const SPARKPLUG_EXAMPLES: [string, Uint8Array, string][] = [
   [
     'a metric with only an alias',
     encodePayload({ timestamp: 0, seq: 7, metrics: [{ alias: 3, type: 'Int32', value: 1 }] }),
-    '{"timestamp":"1970-01-01T00:00:00.000Z","seq":7,"metrics":{"alias 3":{"value":1,"type":"Int32"}}}',
+    '{"timestamp":"1970-01-01T00:00:00.000Z","metrics":{"alias 3":{"value":1,"type":"Int32"}},"seq":7}',
   ],
   [
     'properties and metadata',

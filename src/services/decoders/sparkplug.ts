@@ -111,9 +111,9 @@ export function decodeSparkplug(bytes: Uint8Array): DecodedValue {
   }
   return {
     timestamp: mapOptional(payload.getInteger(1), formatTimestamp),
+    metrics,
     seq,
     uuid: payload.getString(4),
-    metrics,
     body,
   };
 }
