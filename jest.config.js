@@ -30,7 +30,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also transforms every module that the routes import.
+  testTimeout: 180_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,dev}/**/*.test.ts']),
     createPhoneProject('ios'),

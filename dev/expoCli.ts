@@ -15,6 +15,8 @@ export function spawnExpo(
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_NO_WEB_SETUP: '1',
+      // Skips the download of the React Native debugger, which a browser preview does not use.
+      EXPO_UNSTABLE_HEADLESS: '1',
       ...environment,
     },
   });

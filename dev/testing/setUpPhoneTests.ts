@@ -10,3 +10,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 20 }),
 }));
+
+// The drawer library reads this deprecated API at import, which would log a stack trace in every test file.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });

@@ -6,9 +6,12 @@ import { type BrokerState, createBrokerStore } from './brokerStore';
 import { type CertificateState, createCertificateStore } from './certificateStore';
 import { type ConnectionStoreState, createConnectionStore } from './connectionStore';
 import { createNoticeStore, type NoticeState } from './noticeStore';
+import { createPublishStore, type PublishState } from './publishStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createShortcutStore, type ShortcutState } from './shortcutStore';
 import { createTemplateStore, type TemplateState } from './templateStore';
 import { createTopicStore, type TopicState } from './topicStore';
+import { createTrafficStore, type TrafficState } from './trafficStore';
 
 export interface AppStores {
   noticeStore: StoreApi<NoticeState>;
@@ -18,7 +21,10 @@ export interface AppStores {
   bookmarkStore: StoreApi<BookmarkState>;
   templateStore: StoreApi<TemplateState>;
   topicStore: StoreApi<TopicState>;
+  trafficStore: StoreApi<TrafficState>;
   connectionStore: StoreApi<ConnectionStoreState>;
+  publishStore: StoreApi<PublishState>;
+  shortcutStore: StoreApi<ShortcutState>;
 }
 
 /** The optional actions through which a store takes part in launch, broker deletion and shutdown. */
@@ -47,7 +53,10 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     bookmarkStore,
     templateStore,
     topicStore,
+    trafficStore: createTrafficStore({ topicStore }),
     connectionStore,
+    publishStore: createPublishStore({ dependencies, noticeStore, brokerStore, connectionStore }),
+    shortcutStore: createShortcutStore({ dependencies, brokerStore, connectionStore, templateStore }),
   };
 }
 

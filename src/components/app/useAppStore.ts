@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { type ExtractState, type StoreApi, useStore } from 'zustand';
+import { type ExtractState, useStore } from 'zustand';
 
 import type { AppStores } from '../../stores/createAppStores';
 import type { AppDependencies } from '../../types/dependencies';
@@ -30,5 +30,5 @@ export function useAppStore<Name extends keyof AppStores, Value>(
   storeName: Name,
   selectValue: (state: ExtractState<AppStores[Name]>) => Value,
 ): Value {
-  return useStore(useAppStores()[storeName] as StoreApi<ExtractState<AppStores[Name]>>, selectValue);
+  return useStore(useAppStores()[storeName], selectValue);
 }

@@ -32,10 +32,15 @@ function createHref(pathname: string, params: Record<string, string | number | u
   };
 }
 
-export function getBrokerHref(brokerId: string, options: { path?: BranchPath; tab?: BrokerTab } = {}): Href {
+/** `topic` is the message shown beside the tree where there is room. */
+export function getBrokerHref(
+  brokerId: string,
+  options: { path?: BranchPath; tab?: BrokerTab; topic?: string } = {},
+): Href {
   return createHref('/brokers/[brokerId]', {
     brokerId,
     path: encodeOptionalParam(options.path),
+    topic: encodeOptionalParam(options.topic),
     tab: options.tab,
   });
 }
