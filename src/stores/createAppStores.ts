@@ -5,6 +5,7 @@ import { type BookmarkState, createBookmarkStore } from './bookmarkStore';
 import { type BrokerState, createBrokerStore } from './brokerStore';
 import { type CertificateState, createCertificateStore } from './certificateStore';
 import { type ConnectionStoreState, createConnectionStore } from './connectionStore';
+import { type ConnectionTestState, createConnectionTestStore } from './connectionTestStore';
 import { createNoticeStore, type NoticeState } from './noticeStore';
 import { createPublishStore, type PublishState } from './publishStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -23,6 +24,7 @@ export interface AppStores {
   topicStore: StoreApi<TopicState>;
   trafficStore: StoreApi<TrafficState>;
   connectionStore: StoreApi<ConnectionStoreState>;
+  connectionTestStore: StoreApi<ConnectionTestState>;
   publishStore: StoreApi<PublishState>;
   shortcutStore: StoreApi<ShortcutState>;
 }
@@ -55,6 +57,12 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     topicStore,
     trafficStore: createTrafficStore({ topicStore }),
     connectionStore,
+    connectionTestStore: createConnectionTestStore({
+      dependencies,
+      brokerStore,
+      certificateStore,
+      connectionStore,
+    }),
     publishStore: createPublishStore({ dependencies, noticeStore, brokerStore, connectionStore }),
     shortcutStore: createShortcutStore({ dependencies, brokerStore, connectionStore, templateStore }),
   };
