@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatCount } from '../../services/formatting';
 import { formatSegment } from '../../services/topics/formatTopic';
@@ -12,10 +12,9 @@ import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { useAge } from '../ui/useClock';
-import { useCopy } from '../ui/useCopy';
 import { ChangeTint } from './ChangeTint';
 import { TopicPreview } from './TopicPreview';
-import { useFavorite } from './useFavorite';
+import { useTopicActions } from './useTopicActions';
 import { useTopicSummary } from './useTopicReader';
 
 /** Below this width, in points at the default text size, the counts get a line of their own. */
@@ -47,19 +46,13 @@ export const TopicRow = memo(function TopicRow({
 }: TopicRowProps): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const copyText = useCopy();
   const summary = useTopicSummary(brokerId, path);
-  const { isFavorite, toggleLabel, toggleFavorite } = useFavorite({ brokerId, path });
+  const { isFavorite, actionProps } = useTopicActions({ brokerId, path });
 
   const isBranch = !isOwnMessage && summary !== undefined && summary.childCount > 0;
   const newestMessage = isBranch ? summary.latestBranchMessage : summary?.latestMessage;
   const age = useAge(newestMessage?.receivedAt);
   const segment = getLastSegment(path);
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'copy') copyText(path, 'Topic');
-    if (nativeEvent.actionName === 'favorite') toggleFavorite();
-  }
 
   return (
     <Touchable
@@ -67,13 +60,8 @@ export const TopicRow = memo(function TopicRow({
       feedback="highlight"
       aria-current={isSelected}
       accessibilityHint={isBranch ? 'Opens the topics below it' : 'Opens its messages'}
-      accessibilityActions={[
-        { name: 'copy', label: 'Copy topic' },
-        { name: 'favorite', label: toggleLabel },
-      ]}
-      onAccessibilityAction={handleAccessibilityAction}
       onPress={() => (isBranch ? onOpenBranch(path) : onOpenTopic(path))}
-      onLongPress={() => copyText(path, 'Topic')}
+      {...actionProps}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <ChangeTint key={path} messageId={newestMessage?.id} />
