@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '../../services/formatting';
+import type { Broker } from '../../types/broker';
+import type { BranchPath } from '../../types/topics';
+import { useAppStore } from '../app/useAppStore';
+import { isUnverified } from '../brokers/SecurityBadge';
+import { useStatusLabel } from '../brokers/useStatusLabel';
+import { useConnectionState } from '../connection/useConnectionState';
+import { useMessageRate } from '../stats/useTraffic';
+import { SPACING } from '../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { FavoriteButton } from './FavoriteButton';
+import { useBrokerMenu } from './useBrokerMenu';
+
+export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPath }): ReactNode {
+  const connection = useConnectionState(broker.id);
+  const isConnected = connection.status === 'connected';
+  const { label: statusLabel, tone } = useStatusLabel(connection);
+  const messageRate = useMessageRate(broker.id, isConnected);
+  const pausedMessageCount = useAppStore('topicStore', (state) => state.pausedMessageCounts[broker.id]);
+  const pause = useAppStore('topicStore', (state) => state.pause);
+  const resume = useAppStore('topicStore', (state) => state.resume);
+  const showBrokerMenu = useBrokerMenu(broker, path);
+  const isPaused = pausedMessageCount !== undefined;
+
+  function getSubtitle(): string {
+    if (!isConnected) return statusLabel;
+    return isPaused ? `Paused · ${formatNumber(pausedMessageCount)} new` : `${statusLabel} · ${messageRate}`;
+  }
+
+  return (
+    <ScreenHeader title={broker.name} subtitle={getSubtitle()} subtitleTone={tone}>
+      {isUnverified(broker) && (
+        <View accessible role="img" aria-label="Unverified certificate" style={styles.lock}>
+          <Icon name="lock-open" size={18} color="error" />
+        </View>
+      )}
+      <IconButton
+        icon={isPaused ? 'play' : 'pause'}
+        label={isPaused ? 'Resume updates' : 'Pause updates'}
+        onPress={() => (isPaused ? resume(broker.id) : pause(broker.id))}
+      />
+      {path !== null && <FavoriteButton brokerId={broker.id} path={path} />}
+      <IconButton icon="ellipsis-horizontal" label="Broker actions" onPress={showBrokerMenu} />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({ lock: { paddingHorizontal: SPACING.xs } });
