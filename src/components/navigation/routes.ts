@@ -68,8 +68,16 @@ export function getDeviceHref(brokerId: string, baseTopic: string, ieeeAddress: 
   });
 }
 
-export function getRetainedHref(brokerId: string, path: BranchPath): Href {
-  return createHref('/brokers/[brokerId]/retained', { brokerId, path: encodeOptionalParam(path) });
+export function getRetainedHref(
+  brokerId: string,
+  path: BranchPath,
+  options: { isTopicOnly?: boolean } = {},
+): Href {
+  return createHref('/brokers/[brokerId]/retained', {
+    brokerId,
+    path: encodeOptionalParam(path),
+    isTopicOnly: options.isTopicOnly ? 'true' : undefined,
+  });
 }
 
 export function getPublishHref(
