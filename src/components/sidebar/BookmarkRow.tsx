@@ -39,6 +39,7 @@ export function BookmarkRow({ brokerId, path, kind, isSelected, onNavigate }: Bo
 
   return (
     <SidebarLink
+      testID={`${kind}-row`}
       icon={kind === 'favorite' ? 'star' : 'time-outline'}
       iconColor={kind === 'favorite' ? 'favorite' : undefined}
       title={formatSegment(getLastSegment(path))}

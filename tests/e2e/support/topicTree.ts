@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+/** Returns the rows of the topmost tree screen. */
+export function getTopicRows(page: Page) {
+  return page.getByTestId('topic-row').filter({ visible: true });
+}
+
+export function getTopicRow(page: Page, name: string) {
+  return getTopicRows(page).filter({ has: page.getByText(name, { exact: true }) });
+}
+
+/** Returns the breadcrumb's levels, starting with "All topics". */
+export function getCrumbs(page: Page) {
+  return page.getByRole('navigation', { name: 'Topic levels' }).getByRole('button');
+}
+
+export async function chooseBrokerAction(page: Page, label: string) {
+  await page.getByRole('button', { name: 'Broker actions' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: label }).click();
+}

@@ -1,0 +1,175 @@
+import type { Page } from '@playwright/test';
+
+import { startBroker } from '../../dev/sampleBroker/startBroker';
+import { expect, getVisibleText, readClipboard, setNetworkType, test } from './support/fixtures';
+import { chooseBrokerAction, getCrumbs, getTopicRow, getTopicRows } from './support/topicTree';
+
+const LONG_PRESS_MS = 800;
+const SAVE_DELAY_MS = 3_000;
+
+function getTextColor(page: Page, text: string) {
+  return getVisibleText(page, text, { exact: true }).evaluate((element) => getComputedStyle(element).color);
+}
+
+/** A reload is a kill without a visit to the background, so it waits for the next batch to be saved. */
+async function restartApp(page: Page, openApp: () => Promise<void>) {
+  await page.waitForTimeout(SAVE_DELAY_MS);
+  await openApp();
+}
+
+test('acceptance check 3: Receive a message', async ({ page, broker, openBroker }) => {
+  await openBroker();
+
+  await broker.publish('home/lamp/1', '{"state":"ON"}');
+
+  await expect(getTopicRow(page, 'home')).toContainText('{"state":"ON"}');
+  await getTopicRow(page, 'home').click();
+  await getTopicRow(page, '1').click();
+  await expect(getVisibleText(page, '"state": "ON"')).toBeVisible();
+  expect(await getTextColor(page, '"state"')).not.toBe(await getTextColor(page, '"ON"'));
+});
+
+test('acceptance check 4: Skip empty levels', async ({ page, broker, openBroker }) => {
+  await openBroker();
+  await broker.publish('a/b/c/d', '1');
+
+  await getTopicRow(page, 'a').click();
+
+  await expect(getCrumbs(page)).toHaveText(['All topics', 'a', 'b', 'c']);
+  await expect(getTopicRow(page, 'd')).toBeVisible();
+});
+
+test('acceptance check 8: Rejected subscription', async ({ page, openBroker }) => {
+  await openBroker({ subscriptions: [{ filter: 'secret/#', qos: 0 }] });
+
+  await expect(getVisibleText(page, 'The broker rejected secret/#')).toBeVisible();
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(getVisibleText(page, 'Rejected', { exact: true })).toBeVisible();
+});
+
+test('acceptance check 10: Restore connections', async ({ page, broker, addBroker, openApp }) => {
+  const factoryBroker = await startBroker();
+  const brokers = [broker, factoryBroker];
+  await addBroker({ name: 'Home' }, { isConnected: false });
+  await addBroker({ name: 'Factory', port: factoryBroker.ports.tcp }, { isConnected: false });
+  await openApp();
+  for (const name of ['Home', 'Factory']) {
+    await page.getByRole('button', { name: `Open ${name}` }).click();
+    await page.getByRole('button', { name: 'Connect', exact: true }).click();
+    await expect(getVisibleText(page, /^Connected · /)).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+
+  await page.goto('about:blank');
+  await expect.poll(() => brokers.map(({ aedes }) => aedes.connectedClients)).toEqual([0, 0]);
+  await openApp();
+
+  await expect.poll(() => brokers.map(({ aedes }) => aedes.connectedClients)).toEqual([1, 1]);
+  await factoryBroker.close();
+});
+
+test('acceptance check 12: Favorites', async ({ page, broker, openBroker, openApp }) => {
+  const favorite = page.getByTestId('favorite-row').filter({ hasText: 'thermostat' });
+  await openBroker();
+  await broker.publish('thermostat', '21.5');
+  await getTopicRow(page, 'thermostat').click();
+
+  await page.getByRole('button', { name: 'Add to favorites' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseBrokerAction(page, 'Favorites and recents');
+  await expect(favorite).toBeInViewport();
+  await restartApp(page, openApp);
+  await page.getByRole('button', { name: 'Open Home' }).click();
+  await chooseBrokerAction(page, 'Favorites and recents');
+  await expect(favorite).toBeInViewport();
+  await expect(favorite).toContainText('21.5');
+});
+
+test('Back returns to the level tapped from', async ({ page, broker, openBroker }) => {
+  await openBroker();
+  await broker.publish('a/b/c/d', '1');
+  await getTopicRow(page, 'a').click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getCrumbs(page)).toHaveText(['All topics']);
+});
+
+test('shows the last messages after a restart without a network', async ({ page, broker, openBroker, openApp }) => {
+  await openBroker();
+  await broker.publish('thermostat', '21.5');
+  await expect(getTopicRow(page, 'thermostat')).toBeVisible();
+
+  await restartApp(page, openApp);
+  await page.getByRole('button', { name: 'Open Home' }).click();
+  await setNetworkType(page, 'none');
+
+  await expect(getVisibleText(page, 'No network. Showing the last messages received.')).toBeVisible();
+  await expect(getTopicRow(page, 'thermostat')).toContainText('21.5');
+});
+
+test('navigates through levels with special characters and copies the exact topic', async ({ page, broker, openBroker }) => {
+  const topic = '%2F/?&/../💡/__proto__//b ';
+  await openBroker();
+  await broker.publish(topic, '1');
+
+  await getTopicRow(page, '%2F').click();
+  await getTopicRow(page, 'b␣').click({ delay: LONG_PRESS_MS });
+
+  await expect(getCrumbs(page)).toHaveText(['All topics', '%2F', '?&', '..', '💡', '__proto__', '(empty)']);
+  expect(await readClipboard(page)).toBe(topic);
+});
+
+test('holds the tree still while paused and counts what arrives', async ({ page, broker, openBroker }) => {
+  await openBroker();
+  await broker.publish('counter', 'first');
+  await expect(getTopicRow(page, 'counter')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Pause updates' }).click();
+  await broker.publish('counter', 'second');
+
+  await expect(getVisibleText(page, 'Paused · 1 new')).toBeVisible();
+  await expect(getTopicRow(page, 'counter')).toContainText('first');
+  await page.getByRole('button', { name: 'Resume updates' }).click();
+  await expect(getTopicRow(page, 'counter')).toContainText('second');
+});
+
+test('opens a message beside the tree on a tablet', async ({ page, broker, openBroker }) => {
+  await page.setViewportSize({ width: 1194, height: 834 });
+  await openBroker();
+  await broker.publish('lamp', '{"state":"ON"}');
+
+  await getTopicRow(page, 'lamp').click();
+
+  await expect(getVisibleText(page, '"state": "ON"')).toBeVisible();
+  await expect(getTopicRow(page, 'lamp')).toBeVisible();
+});
+
+test('renders only the visible rows of 10,000 siblings', async ({ page, broker, openBroker }) => {
+  await openBroker();
+  for (let index = 10_000; index > 0; index -= 1) await broker.publish(`fleet/device${index}`, '1');
+  await expect(getTopicRow(page, 'fleet')).toContainText('10,000 topics');
+
+  await getTopicRow(page, 'fleet').click();
+
+  await expect(getTopicRow(page, 'device2')).toBeInViewport();
+  expect(await getTopicRows(page).count()).toBeLessThan(50);
+});
+
+for (const { name, topic } of [
+  { name: 'a topic of 65,535 bytes', topic: `large/${'x'.repeat(65_529)}` },
+  { name: 'a topic of 10,000 levels', topic: `large${'/a'.repeat(9_999)}` },
+]) {
+  test(`opens ${name} and stays connected`, async ({ page, broker, openBroker }) => {
+    await openBroker();
+    await broker.publish(topic, '{"size":"large"}');
+
+    await getTopicRow(page, 'large').click();
+    await expect(getCrumbs(page).nth(1)).toBeAttached();
+    await getTopicRows(page).click();
+
+    await expect(getVisibleText(page, '"size": "large"')).toBeVisible();
+    expect(broker.aedes.connectedClients).toBe(1);
+  });
+}
