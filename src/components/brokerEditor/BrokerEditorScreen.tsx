@@ -1,0 +1,53 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import type { Broker } from '../../types/broker';
+import { useAppStore } from '../app/useAppStore';
+import { useBroker } from '../app/useBroker';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { BrokerForm } from './BrokerForm';
+
+function EditorMessage({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Edit broker" leading="close" />
+      {children}
+    </Screen>
+  );
+}
+
+/** The form takes its values once, so it waits for the secure store. */
+function StoredBrokerForm({ broker }: { broker: Broker }): ReactNode {
+  const getPassword = useAppStore('brokerStore', (state) => state.getPassword);
+  const [loadedSecret, setLoadedSecret] = useState<{ password: string | null | undefined }>();
+
+  useEffect(() => {
+    void getPassword(broker.id).then((password) => setLoadedSecret({ password }));
+  }, [getPassword, broker.id]);
+
+  return loadedSecret ? (
+    <BrokerForm broker={broker} storedPassword={loadedSecret.password} />
+  ) : (
+    <EditorMessage>
+      <EmptyState isLoading title="Loading" />
+    </EditorMessage>
+  );
+}
+
+/** Adds a broker when `brokerId` is absent. */
+export function BrokerEditorScreen({ brokerId }: { brokerId?: string }): ReactNode {
+  const broker = useBroker(brokerId);
+  if (!brokerId) return <BrokerForm />;
+  if (broker) return <StoredBrokerForm key={broker.id} broker={broker} />;
+  return (
+    <EditorMessage>
+      <EmptyState
+        icon="server-outline"
+        tone="neutral"
+        title="Broker not found"
+        message="It has been deleted."
+      />
+    </EditorMessage>
+  );
+}
