@@ -22,7 +22,7 @@ export function BrokerForm(source: BrokerFormSource): ReactNode {
   const { form, endpointFields, isSubmitting, saveForm, testForm } = useBrokerForm(source);
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <HeaderBar>
         <View style={styles.leadingAction}>
           <Button label="Cancel" variant="plain" onPress={goBack} />

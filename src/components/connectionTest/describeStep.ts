@@ -1,4 +1,4 @@
-import type { SettingsFixKind, TestReport, TestStep, TestStepKind } from '../../types/connectionTest';
+import type { TestFix, TestReport, TestStep, TestStepKind } from '../../types/connectionTest';
 import type { NetworkType } from '../../types/dependencies';
 import type { ConnectionFailure } from '../../types/mqtt';
 import type { CertificateValidation } from '../../types/transport';
@@ -36,10 +36,10 @@ const VALIDATION_RESULTS: Record<CertificateValidation, string> = {
 };
 
 /** What a probe has found out, which says more than the closed socket did. */
-const DIAGNOSES: Partial<Record<string, [cause: string, detail: string]>> = {
-  enableTls: ['This port uses TLS', 'TLS is turned off for this broker.'],
-  useWebSocket: ['This port uses WebSocket', 'The transport is set to TCP.'],
-} satisfies Partial<Record<SettingsFixKind, unknown>>;
+const DIAGNOSES: Partial<Record<TestFix['kind'], Omit<StepDescription, 'title'>>> = {
+  enableTls: { cause: 'This port uses TLS', detail: 'TLS is turned off for this broker.' },
+  useWebSocket: { cause: 'This port uses WebSocket', detail: 'The transport is set to TCP.' },
+};
 
 function describePassedStep(
   { kind, subscribeResult }: TestStep,
@@ -68,8 +68,7 @@ function describeCause(
   { fixes, settings }: TestReport,
 ): Omit<StepDescription, 'title'> {
   const { title, detail } = describeFailure(failure, settings);
-  const diagnosis = DIAGNOSES[fixes[0]?.kind];
-  return diagnosis ? { cause: diagnosis[0], detail: diagnosis[1] } : { cause: title, detail };
+  return DIAGNOSES[fixes[0]?.kind] ?? { cause: title, detail };
 }
 
 export function describeStep(step: TestStep, report: TestReport): StepDescription {
