@@ -4,6 +4,8 @@ import type { MqttMessage } from './mqtt';
 export interface Message extends MqttMessage {
   /** Unique within the broker until the app exits, and increasing in arrival order. */
   readonly id: number;
+  /** The lowercased topic and payload, cached by the first search that reads this message. */
+  searchText?: string;
 }
 
 /** The path of a tree node, or `null` for the root. The empty string is the first level of `/a`. */
@@ -41,7 +43,7 @@ export interface TopicReader {
   /** The number of topics dropped because of the broker's limits. */
   readonly droppedTopicCount: number;
   getTopic(path: string): TopicSummary | undefined;
-  /** In `name` order the same array is returned until a child is added or removed. */
+  /** In `name` order, several children come as the same array until one is added or removed. */
   getChildPaths(path: BranchPath, sortOrder: TopicSortOrder): readonly string[];
   /** Descends from `path` while the node has no message and its only child is itself a branch. */
   skipEmptyLevels(path: string): string;
@@ -62,7 +64,7 @@ export interface TopicReader {
   /** Returns up to `maxCount` stored messages with an ID below `messageId`, newest first. */
   getMessagesBefore(messageId: number, maxCount: number): Message[];
   /** Returns false once `message` has been dropped or cleared. */
-  hasMessage(message: Message): boolean;
+  hasMessage(message: Pick<Message, 'topic' | 'id'>): boolean;
 }
 
 /** What is kept of a topic across restarts. */

@@ -36,7 +36,7 @@ test('topic tree', async ({ page, broker, openBroker }) => {
 
   await page.getByRole('button', { name: 'Review' }).click();
   await captureScreen(page, 'topics-subscriptions');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Dismiss' }).click();
 
   await page.getByRole('button', { name: 'Broker actions' }).click();
   await captureScreen(page, 'topics-menu');

@@ -82,7 +82,7 @@ export class TopicTreeReader implements TopicReader {
     return this.tree.log.getMessagesBefore(messageId, maxCount);
   }
 
-  hasMessage({ topic, id }: Message): boolean {
+  hasMessage({ topic, id }: Pick<Message, 'topic' | 'id'>): boolean {
     // A topic's messages are dropped oldest first, so the stored ones are one range of IDs.
     const { oldestEntry, latestEntry } = this.tree.nodesByTopic.get(topic) ?? {};
     return (
