@@ -1,8 +1,9 @@
 import type { JsonPath } from '../payloads/jsonTree';
 
+const ROOT_LABEL = 'value';
 const AMBIGUOUS_KEY_PATTERN = /^$|^\s|\s$|[.[\]"\x00-\x1f]/;
 
-/** Returns a label such as `color.x`, `cells[2]` or `["a.b"]`. Different paths have different labels. */
+/** Returns a label such as `color.x`, `cells[2]` or `["a.b"]`. */
 export function formatJsonPath(path: JsonPath): string {
   const parts = path.map((step, index) => {
     if (typeof step === 'number' || AMBIGUOUS_KEY_PATTERN.test(step)) {
@@ -10,5 +11,5 @@ export function formatJsonPath(path: JsonPath): string {
     }
     return index === 0 ? step : `.${step}`;
   });
-  return parts.join('');
+  return parts.join('') || ROOT_LABEL;
 }

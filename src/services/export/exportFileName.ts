@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** Leaves room for the time and the extension within the 255 bytes of a file name. */
 const MAX_STEM_LENGTH = 60;

@@ -1,8 +1,8 @@
-import { Buffer } from 'buffer';
 import Papa from 'papaparse';
 
 import type { MqttMessage } from '../../types/mqtt';
 import { decodeTextPayload } from '../payloads/textEncoding';
+import { encodeBase64 } from './encodeBase64';
 
 export type HistoryFormatId = 'jsonLines' | 'csv';
 
@@ -25,17 +25,13 @@ const CSV_COLUMNS = ['received_at', 'topic', 'qos', 'retain', 'size', 'content_t
 /** A cell that a spreadsheet could run as a formula. A plain negative number is safe and stays a number. */
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?([eE][-+]?\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
-function toBase64(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64');
-}
-
 function encodePayload({ payload, size }: MqttMessage): EncodedPayload {
   if (size > payload.length) {
     return { encoding: 'omitted', payload: null };
   }
   const text = decodeTextPayload(payload);
   return text === undefined
-    ? { encoding: 'base64', payload: toBase64(payload) }
+    ? { encoding: 'base64', payload: encodeBase64(payload) }
     : { encoding: 'utf8', payload: text };
 }
 
@@ -50,7 +46,7 @@ function formatJsonLine(message: MqttMessage): string {
     size,
     properties: properties && {
       ...properties,
-      correlationData: properties.correlationData && toBase64(properties.correlationData),
+      correlationData: properties.correlationData && encodeBase64(properties.correlationData),
     },
     encoding,
     payload,

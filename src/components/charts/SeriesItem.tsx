@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatJsonPath } from '../../services/changes/formatJsonPath';
+import { findExtremes } from '../../services/charts/chartGeometry';
+import type { ChartSeries, SeriesPoint } from '../../services/charts/chartSeries';
+import { formatCount } from '../../services/formatting';
+import { SPACING } from '../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { ROW_MIN_HEIGHT, ROW_PADDING } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
+import { LineChart } from './LineChart';
+import { Sparkline } from './Sparkline';
+
+const SWITCH_CHART_HEIGHT = 64;
+
+interface SeriesItemProps {
+  series: ChartSeries;
+  onToggle: () => void;
+}
+
+function formatSeriesPoint({ unit }: ChartSeries, { text }: SeriesPoint): string {
+  return unit === '' || unit === '%' ? text + unit : `${text} ${unit}`;
+}
+
+function describeRange({ points, isSwitch }: ChartSeries): string {
+  if (points.length === 1) {
+    return 'one value so far';
+  }
+  if (isSwitch) {
+    const changes = points.filter((point, index) => index > 0 && point.value !== points[index - 1].value);
+    return formatCount(changes.length, 'change');
+  }
+  const { minimum, maximum } = findExtremes(points);
+  return `min ${minimum.text} · max ${maximum.text}`;
+}
+
+export function ExpandedSeries({ series, onToggle }: SeriesItemProps): ReactNode {
+  const { points, isSwitch } = series;
+  const label = formatJsonPath(series.path);
+  return (
+    <>
+      <Touchable aria-expanded onPress={onToggle} style={styles.header}>
+        <View style={styles.titleLine}>
+          <AppText variant="mono" color="jsonKey" numberOfLines={2} style={styles.title}>
+            {label}
+          </AppText>
+          <AppText variant="secondary" isTabular numberOfLines={2} style={styles.title}>
+            {describeRange(series)}
+          </AppText>
+        </View>
+        <AppText variant="subtitle" isTabular numberOfLines={2}>
+          {formatSeriesPoint(series, points[points.length - 1])}
+        </AppText>
+      </Touchable>
+      <View style={styles.chart}>
+        <LineChart
+          // The list recycles this component for another series.
+          key={series.id}
+          points={points}
+          label={`Chart of ${label}`}
+          formatPoint={(point) => formatSeriesPoint(series, point)}
+          height={isSwitch ? SWITCH_CHART_HEIGHT : undefined}
+          isStepped={isSwitch}
+          includesZero={isSwitch}
+        />
+      </View>
+    </>
+  );
+}
+
+export function CollapsedSeries({ series, onToggle }: SeriesItemProps): ReactNode {
+  const { points, isSwitch } = series;
+  return (
+    <Touchable aria-expanded={false} feedback="highlight" onPress={onToggle} style={styles.row}>
+      <AppText variant="mono" color="jsonKey" numberOfLines={2} style={styles.rowLabel}>
+        {formatJsonPath(series.path)}
+      </AppText>
+      <Sparkline points={points} isStepped={isSwitch} includesZero={isSwitch} />
+      <AppText variant="bodyStrong" isTabular numberOfLines={1} style={styles.rowValue}>
+        {formatSeriesPoint(series, points[points.length - 1])}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 2, paddingHorizontal: ROW_PADDING, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  title: { flexShrink: 1 },
+  chart: { paddingHorizontal: ROW_PADDING, paddingBottom: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: ROW_MIN_HEIGHT,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: SPACING.xs,
+  },
+  rowLabel: { flex: 1 },
+  rowValue: { minWidth: 56, maxWidth: '40%', textAlign: 'right' },
+});
