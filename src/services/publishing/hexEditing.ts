@@ -1,4 +1,7 @@
 import { formatHex, parseHex } from '../payloads/hex';
+import { decodeLatin1 } from '../payloads/textEncoding';
+
+const MAX_PREVIEWED_TEXT_LENGTH = 600;
 
 export interface TextSelection {
   start: number;
@@ -38,4 +41,10 @@ export function insertHex(text: string, { start, end }: TextSelection, insertedT
 export function deleteHex(text: string, { start, end }: TextSelection): EditedText {
   const textBefore = text.slice(0, start);
   return regroupHex(start === end ? textBefore.trimEnd().slice(0, -1) : textBefore, text.slice(end));
+}
+
+/** Returns the first bytes of `text` as ASCII, with a dot for each unprintable one. */
+export function getAsciiPreview(text: string): string {
+  const completePairs = /^(?:[0-9a-f]{2}\s*)*/i.exec(text.slice(0, MAX_PREVIEWED_TEXT_LENGTH))?.[0] ?? '';
+  return decodeLatin1(parseHex(completePairs).bytes ?? new Uint8Array()).replace(/[^\x20-\x7e]/g, '.');
 }

@@ -4,17 +4,22 @@ import { parseJson } from '../payloads/parseJson';
 import { decodeTextPayload } from '../payloads/textEncoding';
 import { getLastSegment, getParentPath } from '../topics/topicPaths';
 import { getCommandKeys } from '../zigbee2mqtt/commandSuggestions';
-import type { JsonVocabulary } from './jsonVocabulary';
+import { suggestJson, type JsonSuggestion } from './suggestJson';
 
 /** Bounds the parsing for one topic. Newer messages take precedence. */
 const MAX_PARSED_BYTE_COUNT = 256 * 1024;
 
 const COMMAND_SEGMENTS = ['set', 'get'];
 
-export type ReadVocabulary = (reader: TopicReader, topic: string) => JsonVocabulary;
+export type JsonSuggester = (
+  reader: TopicReader,
+  topic: string,
+  text: string,
+  cursorOffset: number,
+) => JsonSuggestion[];
 
-/** Returns a function that gathers a topic's vocabulary, and parses each message only once. */
-export function createVocabularyReader(): ReadVocabulary {
+/** Returns a function that suggests tokens from a topic's stored messages, and parses each message only once. */
+export function createJsonSuggester(): JsonSuggester {
   const rootsByMessage = new WeakMap<Message, JsonNode | undefined>();
 
   function parseMessage(message: Message): JsonNode | undefined {
@@ -37,12 +42,12 @@ export function createVocabularyReader(): ReadVocabulary {
     return roots;
   }
 
-  return (reader, topic) => {
+  return (reader, topic, text, cursorOffset) => {
     const stateTopic = COMMAND_SEGMENTS.includes(getLastSegment(topic)) ? getParentPath(topic) : null;
-    return {
+    return suggestJson(text, cursorOffset, {
       topicMessages: parseHistory(reader, topic),
       declaredKeys: getCommandKeys(reader, topic),
       stateMessages: stateTopic === null ? [] : parseHistory(reader, stateTopic),
-    };
+    });
   };
 }

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAddress } from '../../services/formatting';
+import type { Broker } from '../../types/broker';
+import { useAppStore } from '../app/useAppStore';
+import { useConnectionState } from '../connection/useConnectionState';
+import { useDialogs } from '../dialogs/useDialogs';
+import { SPACING } from '../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Row';
+import { StatusDot } from '../ui/StatusDot';
+
+interface BrokerRowProps {
+  broker: Broker;
+  onChange: (brokerId: string) => void;
+}
+
+export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
+  const brokers = useAppStore('brokerStore', (state) => state.brokers);
+  const { status, lastError } = useConnectionState(broker.id);
+  const dialogs = useDialogs();
+  const isConnected = status === 'connected';
+  const offlineDetail = lastError?.code === 'noNetwork' ? 'No network' : 'Connects when you send';
+
+  function showBrokers(): void {
+    const items = brokers.map((option) => ({
+      label: option.name,
+      detail: formatAddress(option),
+      isSelected: option.id === broker.id,
+      onPress: () => onChange(option.id),
+    }));
+    dialogs.showMenu({ title: 'Broker', items });
+  }
+
+  return (
+    <Row label="Broker" detail={isConnected ? undefined : offlineDetail} onPress={showBrokers}>
+      <View style={styles.value}>
+        {isConnected && <StatusDot tone="success" />}
+        <AppText color="textSecondary" numberOfLines={2} style={styles.name}>
+          {broker.name}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  name: { flexShrink: 1 },
+});

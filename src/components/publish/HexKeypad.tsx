@@ -1,0 +1,98 @@
+import { getStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { deleteHex, type EditedText, insertHex } from '../../services/publishing/hexEditing';
+import { useReportFailure } from '../dialogs/useToast';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { FONT_FAMILIES, MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { playHaptic } from '../ui/haptics';
+import { IconButton } from '../ui/IconButton';
+import { Touchable } from '../ui/Touchable';
+import type { PayloadEditor } from './usePayloadEditor';
+
+/** Takes the place of the system keyboard in hex mode, and yields to it while another field is edited. */
+export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
+  const styles = useStyles();
+  const reportFailure = useReportFailure();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { text, selection } = editor;
+
+  function applyKey(edit: EditedText): void {
+    playHaptic('selection');
+    editor.applyEdit(edit);
+  }
+
+  async function pasteText(): Promise<void> {
+    applyKey(insertHex(text, selection, await getStringAsync()));
+  }
+
+  function renderDigits(digits: string): ReactNode {
+    return [...digits].map((digit) => (
+      <Touchable
+        key={digit}
+        aria-label={digit}
+        feedback="highlight"
+        onPress={() => applyKey(insertHex(text, selection, digit))}
+        style={styles.key}
+      >
+        <AppText
+          color={digit >= 'A' ? 'accent' : 'text'}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          style={styles.digit}
+        >
+          {digit}
+        </AppText>
+      </Touchable>
+    ));
+  }
+
+  return (
+    <View style={styles.keypad}>
+      {!isKeyboardVisible && (
+        <View role="toolbar" aria-label="Hex keypad" style={styles.rows}>
+          <View style={styles.row}>{renderDigits('123ABC')}</View>
+          <View style={styles.row}>{renderDigits('456DEF')}</View>
+          <View style={styles.row}>
+            {renderDigits('7890')}
+            <IconButton
+              icon="clipboard-outline"
+              label="Paste"
+              color="text"
+              size={20}
+              onPress={() => reportFailure(pasteText(), 'Could not read the clipboard')}
+              style={[styles.key, styles.actionKey]}
+            />
+            <IconButton
+              icon="backspace-outline"
+              label="Delete digit"
+              color="text"
+              onPress={() => applyKey(deleteHex(text, selection))}
+              style={[styles.key, styles.actionKey]}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  keypad: { paddingTop: 10 },
+  rows: { gap: SPACING.xs, paddingBottom: 10 },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  key: {
+    flex: 1,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+  },
+  actionKey: { backgroundColor: colors.surfaceInset },
+  digit: { fontFamily: FONT_FAMILIES.monoSemibold, fontSize: 18, lineHeight: 24 },
+}));
