@@ -34,6 +34,8 @@ async function findSmallTargets(page: Page) {
   return controls.evaluateAll(
     (elements, minSize) =>
       elements
+        // A payload's lines are text. Their fold action also has a full-size button.
+        .filter((element) => !element.closest('[aria-label="Payload content"]'))
         .filter(({ offsetWidth, offsetHeight }: HTMLElement) => Math.min(offsetWidth, offsetHeight) < minSize)
         .map((element) => element.ariaLabel ?? element.textContent),
     MIN_TOUCH_SIZE,

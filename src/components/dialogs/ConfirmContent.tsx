@@ -11,6 +11,7 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isBusy?: boolean;
   /** Content between the message and the buttons. */
   children?: ReactNode;
 }
@@ -20,9 +21,10 @@ export function ConfirmContent({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isBusy,
   children,
   onAnswer,
-}: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }): ReactNode {
+}: Omit<ConfirmOptions, 'title'> & { onAnswer: (isConfirmed: boolean) => void }): ReactNode {
   return (
     <>
       {message !== undefined && (
@@ -36,6 +38,7 @@ export function ConfirmContent({
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
+          isBusy={isBusy}
           onPress={() => onAnswer(true)}
           style={styles.button}
         />

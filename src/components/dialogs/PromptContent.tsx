@@ -43,6 +43,7 @@ export function PromptContent({
   return (
     <ConfirmContent
       {...confirmOptions}
+      isBusy={isChecking}
       onAnswer={(isConfirmed) => (isConfirmed ? submitValue() : onAnswer(undefined))}
     >
       <TextField

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, useContext } from 'react';
 
-/** True outside a screen, as in the sidebar or a sheet. */
-const ScreenVisibilityContext = createContext(true);
+/** True outside a screen, as in a sheet. */
+export const ScreenVisibilityContext = createContext(true);
 
 export function ScreenVisibilityProvider({ children }: { children: ReactNode }): ReactNode {
   return <ScreenVisibilityContext value={useIsFocused()}>{children}</ScreenVisibilityContext>;

@@ -1,10 +1,25 @@
-import { Drawer } from 'expo-router/drawer';
+import { Drawer, type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Sidebar } from '../sidebar/Sidebar';
 import { useColors } from '../theme/ThemeContext';
+import { ScreenVisibilityContext } from './ScreenVisibility';
 import { SIDEBAR_WIDTH, useIsTablet } from './useIsTablet';
 
 const PHONE_DRAWER_WIDTH = 290;
+
+function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
+  const isDrawerOpen = useDrawerStatus() === 'open';
+  const isVisible = useIsTablet() || isDrawerOpen;
+  return (
+    <ScreenVisibilityContext value={isVisible}>
+      <View aria-hidden={!isVisible} style={styles.sidebar}>
+        <Sidebar onNavigate={() => navigation.closeDrawer()} />
+      </View>
+    </ScreenVisibilityContext>
+  );
+}
 
 /** Puts the sidebar beside the screens on a tablet, and in a drawer on a phone. */
 export function SidebarNavigator(): ReactNode {
@@ -13,7 +28,7 @@ export function SidebarNavigator(): ReactNode {
 
   return (
     <Drawer
-      drawerContent={() => null}
+      drawerContent={(props) => <DrawerContent {...props} />}
       screenOptions={{
         headerShown: false,
         drawerType: isTablet ? 'permanent' : 'front',
@@ -31,3 +46,5 @@ export function SidebarNavigator(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ sidebar: { flex: 1 } });
