@@ -1,10 +1,12 @@
 import type { Socket } from 'node:net';
 
 import { SocketError } from '../../src/services/transport/SocketError';
-import type { ByteSocket, TlsOptions } from '../../src/types/transport';
-import { mapSocketError } from './nodeErrors';
+import type { ByteSocket } from '../../src/types/transport';
 
-export const MAX_CHUNK_BYTE_COUNT = 256 * 1024;
+const MAX_CHUNK_BYTE_COUNT = 256 * 1024;
+
+/** Lets Node buffer one full chunk between two reads. */
+export const STREAM_OPTIONS = { highWaterMark: MAX_CHUNK_BYTE_COUNT };
 
 type Handshake = Pick<ByteSocket, 'peerCertificates' | 'tcpConnectMs'>;
 
@@ -18,13 +20,13 @@ export class NodeByteSocket implements ByteSocket {
   private resumeRead: (() => void) | undefined;
   private isClosed = false;
 
-  constructor(socket: Socket, handshake: Handshake, tls: TlsOptions | undefined) {
+  constructor(socket: Socket, handshake: Handshake, mapError: (error: Error) => SocketError) {
     this.socket = socket;
     this.peerCertificates = handshake.peerCertificates;
     this.tcpConnectMs = handshake.tcpConnectMs;
 
     socket.on('error', (error) => {
-      this.failure ??= mapSocketError(error, tls);
+      this.failure ??= mapError(error);
       socket.destroy();
     });
     for (const eventName of ['readable', 'end', 'close']) socket.on(eventName, () => this.resumeRead?.());

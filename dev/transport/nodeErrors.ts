@@ -22,32 +22,24 @@ const CODE_BY_VERIFICATION_ERROR: Record<string, SocketErrorCode | undefined> = 
   ERR_TLS_CERT_ALTNAME_INVALID: 'certificateNameMismatch',
 };
 
-/** The alerts with which a server refuses a client's certificate, or its absence (RFC 8446, section 6.2). */
-const CLIENT_CERTIFICATE_ALERT = /alert (.*certificate|unknown ca|access denied|handshake failure)/;
 const NOT_TLS_RECORD = /wrong version number|packet length too long/;
 
 /** Maps an error of the TCP handshake or of an open socket. */
-export function mapSocketError(error: NodeJS.ErrnoException, tls?: TlsOptions): SocketError {
-  if (tls && CLIENT_CERTIFICATE_ALERT.test(error.message)) {
-    const code = tls.identity ? 'clientCertificateRejected' : 'clientCertificateRequired';
-    return new SocketError(code, error.message);
-  }
+export function mapSocketError(error: NodeJS.ErrnoException): SocketError {
   // The AggregateError for a host with several addresses has a code and no message.
   const message = error.message || String(error.code);
   return new SocketError(CODE_BY_SYSTEM_ERROR[error.code ?? ''] ?? 'socketFailed', message);
 }
 
 /** Maps an error of the TLS handshake. `hasNegotiatedKeys` tells that the server accepted the ClientHello. */
-export function mapHandshakeError(
-  error: NodeJS.ErrnoException,
-  tls: TlsOptions,
-  hasNegotiatedKeys: boolean,
-): SocketError {
-  const socketError = mapSocketError(error, tls);
-  if (hasNegotiatedKeys && CLIENT_CERTIFICATE_ALERT.test(error.message)) return socketError;
-
-  const isNotTls = socketError.code === 'connectionClosed' || NOT_TLS_RECORD.test(error.message);
+export function mapHandshakeError(error: Error, hasNegotiatedKeys: boolean): SocketError {
+  const isNotTls = mapSocketError(error).code === 'connectionClosed' || NOT_TLS_RECORD.test(error.message);
   return new SocketError(isNotTls && !hasNegotiatedKeys ? 'notTlsPort' : 'tlsHandshakeFailed', error.message);
+}
+
+/** Maps an error that follows the server's request for a client certificate and precedes its first data. */
+export function mapIdentityError(error: Error, { identity }: TlsOptions): SocketError {
+  return new SocketError(identity ? 'clientCertificateRejected' : 'clientCertificateRequired', error.message);
 }
 
 /** Maps a TLS socket's `authorizationError`, which is an OpenSSL or Node error code. */

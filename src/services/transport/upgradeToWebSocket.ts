@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-import 'node-forge/lib/sha1';
 
 import type { ByteSocket, SocketOptions } from '../../types/transport';
 import { forge } from '../certificates/forge';
