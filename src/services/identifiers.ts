@@ -13,3 +13,7 @@ export function createId(): string {
 export function createClientId(): string {
   return `topicscope${createRandomHex(6)}`;
 }
+
+export function isGeneratedClientId(clientId: string): boolean {
+  return /^topicscope[0-9a-f]{12}$/.test(clientId);
+}

@@ -13,6 +13,7 @@ import { createShortcutStore, type ShortcutState } from './shortcutStore';
 import { createTemplateStore, type TemplateState } from './templateStore';
 import { createTopicStore, type TopicState } from './topicStore';
 import { createTrafficStore, type TrafficState } from './trafficStore';
+import { createZigbeeStore, type ZigbeeState } from './zigbeeStore';
 
 export interface AppStores {
   noticeStore: StoreApi<NoticeState>;
@@ -27,6 +28,7 @@ export interface AppStores {
   connectionTestStore: StoreApi<ConnectionTestState>;
   publishStore: StoreApi<PublishState>;
   shortcutStore: StoreApi<ShortcutState>;
+  zigbeeStore: StoreApi<ZigbeeState>;
 }
 
 /** The optional actions through which a store takes part in launch, broker deletion and shutdown. */
@@ -65,6 +67,7 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
     }),
     publishStore: createPublishStore({ dependencies, noticeStore, brokerStore, connectionStore }),
     shortcutStore: createShortcutStore({ dependencies, brokerStore, connectionStore, templateStore }),
+    zigbeeStore: createZigbeeStore({ topicStore, connectionStore }),
   };
 }
 

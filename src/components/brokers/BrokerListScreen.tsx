@@ -1,27 +1,83 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../app/useAppStore';
-import { getBrokerEditorHref } from '../navigation/routes';
+import { getBrokerEditorHref, getSearchHref } from '../navigation/routes';
+import { useOpenSidebar } from '../navigation/useOpenSidebar';
+import { MAX_CHROME_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { useImportBrokers } from '../transfer/useImportBrokers';
+import { AppText } from '../ui/AppText';
+import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { Screen } from '../ui/Screen';
+import { HeaderBar } from '../ui/ScreenHeader';
+import { SearchButton } from '../ui/SearchButton';
+import { BrokerList } from './BrokerList';
+import { NoticeBanners } from './NoticeBanners';
+
+function openNewBrokerEditor(): void {
+  router.push(getBrokerEditorHref());
+}
+
+function Welcome(): ReactNode {
+  const importBrokers = useImportBrokers();
+  return (
+    <EmptyState
+      title="Add your first broker"
+      message="See every topic, read any message and publish your own. Everything stays on this device."
+      illustration={<Logo size={104} />}
+    >
+      <Button label="Add broker" icon="add" onPress={openNewBrokerEditor} />
+      <Button label="Import from a file" variant="secondary" onPress={importBrokers} />
+    </EmptyState>
+  );
+}
 
 export function BrokerListScreen(): ReactNode {
-  const brokers = useAppStore('brokerStore', (state) => state.brokers);
+  const hasBrokers = useAppStore('brokerStore', (state) => state.brokers.length > 0);
+  const openSidebar = useOpenSidebar();
+
   return (
     <Screen>
-      {brokers.map((broker) => (
-        <Button
-          key={broker.id}
-          label={`Open ${broker.name}`}
-          onPress={() => router.push(`/brokers/${broker.id}`)}
-        />
-      ))}
-      <EmptyState title="Add your first broker" illustration={<Logo size={104} />}>
-        <Button label="Add broker" icon="add" onPress={() => router.push(getBrokerEditorHref())} />
-      </EmptyState>
+      <HeaderBar>
+        {openSidebar && <IconButton icon="menu" label="Open sidebar" onPress={openSidebar} />}
+        <View style={styles.spacer} />
+        <IconButton icon="ribbon-outline" label="Certificates" onPress={() => router.push('/certificates')} />
+        <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+      </HeaderBar>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          Brokers
+        </AppText>
+        <NoticeBanners />
+      </View>
+      {hasBrokers ? (
+        <>
+          <BrokerList />
+          <BottomBar>
+            <SearchButton onPress={() => router.push(getSearchHref())} />
+            <Button label="Add" aria-label="Add broker" icon="add" onPress={openNewBrokerEditor} />
+          </BottomBar>
+        </>
+      ) : (
+        <Welcome />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  spacer: { flex: 1 },
+  heading: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+});

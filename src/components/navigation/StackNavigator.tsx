@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useQuickActionLinks } from '../shortcuts/useQuickActionLinks';
 import { useColors } from '../theme/ThemeContext';
 import { ScreenVisibilityProvider } from './ScreenVisibility';
 
@@ -9,6 +10,8 @@ const TASK_ROUTE_NAMES = ['broker-editor', 'connection-test', 'publish'];
 
 export function StackNavigator(): ReactNode {
   const colors = useColors();
+  useQuickActionLinks();
+
   return (
     <Stack
       screenLayout={({ children }) => <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { formatCount } from '../../services/formatting';
+import type { SearchQuery } from '../../services/payloads/searchQuery';
+import { getPayloadExcerpt, getTopicExcerpt } from '../../services/search/matchExcerpt';
+import { formatTopic } from '../../services/topics/formatTopic';
+import type { SearchResult } from '../../types/search';
+import { useAppStores } from '../app/useAppStore';
+import { useBroker } from '../app/useBroker';
+import { isUnverified } from '../brokers/SecurityBadge';
+import { getMessageHref } from '../navigation/routes';
+import { HighlightedSpans } from '../payloads/HighlightedSpans';
+import { PayloadPreview } from '../payloads/PayloadPreview';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { SPACING } from '../theme/tokens';
+import { useTopicSummary } from '../topics/useTopicReader';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { useAge } from '../ui/useClock';
+
+/** An excerpt keeps one character before its match per this many points of window width. */
+const WIDTH_PER_LEADING_CHARACTER = 17;
+
+type SearchResultRowProps = SearchResult & { query: SearchQuery };
+
+export const SearchResultRow = memo(function SearchResultRow(props: SearchResultRowProps): ReactNode {
+  const { brokerId, topic, isTopicMatch, matchingMessageCount, latestMatch, query } = props;
+  const styles = useStyles();
+  const { topicStore } = useAppStores();
+  const broker = useBroker(brokerId);
+  const latestMessage = useTopicSummary(brokerId, topic)?.latestMessage;
+  const { width, fontScale } = useWindowDimensions();
+  const leadingCount = Math.floor(width / fontScale / WIDTH_PER_LEADING_CHARACTER);
+
+  const match = useMemo(() => {
+    const history = topicStore.getState().readers[brokerId]?.getHistory(topic);
+    const message = history?.find(({ id }) => id === latestMatch?.messageId);
+    const spans =
+      message &&
+      latestMatch &&
+      getPayloadExcerpt(message.payload, latestMatch.windowIndex, query, leadingCount);
+    return spans && { message, spans };
+  }, [topicStore, brokerId, topic, latestMatch, query, leadingCount]);
+
+  const topicSpans = isTopicMatch ? getTopicExcerpt(topic, query, leadingCount) : undefined;
+  const age = useAge((match?.message ?? latestMessage)?.receivedAt);
+  const reasons = [isTopicMatch && 'Topic name', match && formatCount(matchingMessageCount, 'message'), age];
+
+  function openMatch(): void {
+    const options = match && { messageId: match.message.id, query: query.text, matchCase: query.matchCase };
+    router.push(getMessageHref(brokerId, topic, options));
+  }
+
+  return (
+    <Touchable feedback="highlight" onPress={openMatch} style={styles.row}>
+      <View style={styles.titleLine}>
+        <AppText variant="monoStrong" numberOfLines={1} style={styles.topic}>
+          {topicSpans ? <HighlightedSpans spans={topicSpans} /> : formatTopic(topic)}
+        </AppText>
+        {broker && isUnverified(broker) && <Icon name="lock-open" size={12} color="error" />}
+        <AppText variant="secondary" numberOfLines={1} style={styles.brokerName}>
+          {broker?.name}
+        </AppText>
+      </View>
+      {match && (
+        <AppText variant="mono" color="textSecondary" numberOfLines={1}>
+          <HighlightedSpans spans={match.spans} />
+        </AppText>
+      )}
+      {latestMessage && <PayloadPreview message={latestMessage} prefix={match && 'now'} />}
+      <AppText variant="secondary" isTabular>
+        {reasons.filter(Boolean).join(' · ')}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    gap: 3,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 11,
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  topic: { flex: 1, marginRight: SPACING.xs },
+  brokerName: { maxWidth: '30%' },
+}));
