@@ -60,7 +60,7 @@ function ConnectionEmptyState({ broker }: { broker: Broker }): ReactNode {
       message={detail}
     >
       {connection.lastError.code !== 'noNetwork' && (
-        <Button label="Find the cause" onPress={() => router.push(getConnectionTestHref(broker.id))} />
+        <Button label="Diagnose" onPress={() => router.push(getConnectionTestHref(broker.id))} />
       )}
       <Button variant="secondary" label="Try again" onPress={() => connect(broker.id)} />
     </EmptyState>
