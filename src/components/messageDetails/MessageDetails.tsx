@@ -7,12 +7,12 @@ import { getLastSegment } from '../../services/topics/topicPaths';
 import type { Message } from '../../types/topics';
 import { useAppStore } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
+import { MissingBroker } from '../brokers/MissingBroker';
 import type { MessageTab } from '../navigation/routes';
 import { SPACING } from '../theme/tokens';
 import { FavoriteButton } from '../topics/FavoriteButton';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -84,25 +84,14 @@ export function MessageDetails({
     }
   }, [recordRecent, hasBroker, brokerId, topic]);
 
-  const title = formatSegment(getLastSegment(topic));
   if (!hasBroker) {
-    return (
-      <View style={styles.pane}>
-        <ScreenHeader title={title} onBack={onBack} />
-        <EmptyState
-          icon="server-outline"
-          tone="neutral"
-          title="Broker not found"
-          message="It has been deleted. Go back to choose another."
-        />
-      </View>
-    );
+    return <MissingBroker />;
   }
 
   return (
     <View style={styles.pane} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <ScreenHeader
-        title={title}
+        title={formatSegment(getLastSegment(topic))}
         subtitle={isCompact && message ? describeDelivery(message) : brokerName}
         onBack={onBack}
       >

@@ -1,0 +1,32 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { getMessageHref } from '../../src/components/navigation/routes';
+import type { MqttMessage } from '../../src/types/mqtt';
+import { advanceTime, createPhoneApp, renderApp } from './renderApp';
+
+type Content = string | Uint8Array;
+
+export const DETAILS_TOPIC = 'home/lamp';
+
+/** Delivers `contents` to one topic in order, and opens that topic's details. */
+export async function openMessageDetails(
+  contents: Content[],
+  { fields, ...routeOptions }: { fields?: Partial<MqttMessage> } & Parameters<typeof getMessageHref>[2] = {},
+) {
+  const app = await createPhoneApp();
+  const broker = await app.addConnectedBroker();
+  contents.forEach((content) => app.fakeBroker.deliverMessage(DETAILS_TOPIC, content, fields));
+  await advanceTime();
+  await renderApp(app, getMessageHref(broker.id, DETAILS_TOPIC, routeOptions));
+
+  async function deliverMessage(content: Content, messageFields?: Partial<MqttMessage>) {
+    app.fakeBroker.deliverMessage(DETAILS_TOPIC, content, messageFields);
+    await advanceTime();
+  }
+  return { app, broker, deliverMessage };
+}
+
+export async function pressControl(role: 'button' | 'radio' | 'tab' | 'checkbox', name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(400);
+}

@@ -1,0 +1,158 @@
+import { screen } from 'expo-router/testing-library';
+
+import { DETAILS_TOPIC, openMessageDetails, pressControl } from '../../../dev/testing/openMessageDetails';
+
+const HOUR_MS = 3_600_000;
+
+describe('summary', () => {
+  test('shows the topic, QoS, size and content type', async () => {
+    await openMessageDetails(['ON'], { fields: { qos: 1, properties: { contentType: 'text/plain' } } });
+
+    for (const text of [DETAILS_TOPIC, 'QoS 1', '2 B', 'text/plain']) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  test('shows the retain flag per message', async () => {
+    const { deliverMessage } = await openMessageDetails(['ON'], { fields: { retain: true } });
+
+    await deliverMessage('OFF');
+    expect(screen.queryByText('Retained')).toBeNull();
+
+    await pressControl('button', 'Older');
+    expect(screen.getByText('Retained')).toBeVisible();
+  });
+
+  test('shows an old message with its real age', async () => {
+    await openMessageDetails(['ON'], { fields: { receivedAt: Date.now() - 3.5 * HOUR_MS } });
+
+    expect(screen.getByText('3 h')).toBeVisible();
+  });
+
+  test('lists user properties in order, with repeated keys', async () => {
+    const userProperties = [
+      { key: 'b', value: '1' },
+      { key: '1', value: '2' },
+      { key: 'b', value: '3' },
+    ];
+    await openMessageDetails(['ON'], { fields: { properties: { userProperties } } });
+
+    await pressControl('button', /MQTT 5 properties/);
+
+    const rowTexts = screen.getAllByHintText('Copies the value').slice(0, 3);
+    userProperties.forEach(({ key, value }, index) => {
+      expect(rowTexts[index]).toHaveTextContent(key + value, { exact: false });
+    });
+  });
+});
+
+describe('history', () => {
+  test('the view follows the latest message', async () => {
+    const { deliverMessage } = await openMessageDetails(['first']);
+
+    await deliverMessage('second');
+
+    expect(screen.getByText('second')).toBeVisible();
+  });
+
+  test('an older message stays open, and "Newer" shows the count', async () => {
+    const { deliverMessage } = await openMessageDetails(['first', 'second']);
+    await pressControl('button', 'Older');
+
+    await deliverMessage('third');
+
+    expect(screen.getByText('first')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Newer (2)' })).toBeEnabled();
+  });
+
+  test('stepping to the latest message follows again', async () => {
+    const { deliverMessage } = await openMessageDetails(['first', 'second']);
+    await pressControl('button', 'Older');
+    await pressControl('button', 'Newer (1)');
+
+    await deliverMessage('third');
+
+    expect(screen.getByText('third')).toBeVisible();
+  });
+
+  test('an open message stays after the history drops it', async () => {
+    const { app, deliverMessage } = await openMessageDetails(['first', 'second']);
+    await pressControl('button', 'Older');
+
+    Array.from({ length: 99 }, () => app.fakeBroker.deliverMessage(DETAILS_TOPIC, 'later'));
+    await deliverMessage('last');
+
+    expect(screen.getByText('first')).toBeVisible();
+    expect(screen.getByText('No longer in history')).toBeVisible();
+  });
+
+  test('the same payload twice gives two entries', async () => {
+    await openMessageDetails(['same', 'same'], { tab: 'history' });
+
+    expect(screen.getAllByText('same')).toHaveLength(2);
+  });
+
+  test('an entry of the History tab opens its message', async () => {
+    await openMessageDetails(['first', 'second'], { tab: 'history' });
+
+    await pressControl('button', /first/);
+
+    expect(screen.getByLabelText('Payload content')).toHaveTextContent(/first/);
+  });
+
+  test('says when the requested message is no longer stored', async () => {
+    await openMessageDetails(['latest'], { messageId: 999 });
+
+    expect(screen.getByText(/no longer stored/)).toBeVisible();
+  });
+});
+
+describe('tabs', () => {
+  test('Changes appears with the second message', async () => {
+    const { deliverMessage } = await openMessageDetails(['first']);
+    expect(screen.queryByRole('tab', { name: 'Changes' })).toBeNull();
+
+    await deliverMessage('second');
+
+    expect(screen.getByRole('tab', { name: 'Changes' })).toBeVisible();
+  });
+
+  test('Chart appears with a numeric value', async () => {
+    const { deliverMessage } = await openMessageDetails(['starting']);
+    expect(screen.queryByRole('tab', { name: 'Chart' })).toBeNull();
+
+    await deliverMessage('21.5');
+
+    expect(screen.getByRole('tab', { name: 'Chart' })).toBeVisible();
+  });
+});
+
+describe('without a payload', () => {
+  test('zero bytes are labelled "Empty"', async () => {
+    await openMessageDetails(['']);
+
+    expect(screen.getByText('Empty')).toBeVisible();
+  });
+
+  test('a skipped packet shows its size and "Too large to load"', async () => {
+    await openMessageDetails([''], { fields: { size: 100 * 1024 * 1024 } });
+
+    expect(screen.getByText('Too large to load')).toBeVisible();
+    expect(screen.getByText('100 MB')).toBeVisible();
+  });
+
+  test('a topic without a message shows the first one that arrives', async () => {
+    const { deliverMessage } = await openMessageDetails([]);
+    expect(screen.getByText('Waiting for a message')).toBeVisible();
+
+    await deliverMessage('first');
+
+    expect(screen.getByText('first')).toBeVisible();
+  });
+});
+
+test('opening a topic records it as recent', async () => {
+  const { app, broker } = await openMessageDetails(['ON']);
+
+  expect(app.stores.bookmarkStore.getState().recents).toEqual([{ brokerId: broker.id, path: DETAILS_TOPIC }]);
+});
