@@ -26,7 +26,7 @@ describe('summary', () => {
   test('shows an old message with its real age', async () => {
     await openMessageDetails(['ON'], { fields: { receivedAt: Date.now() - 3.5 * HOUR_MS } });
 
-    expect(screen.getByText('3 h')).toBeVisible();
+    expect(screen.getByText('Home · 3 h ago')).toBeVisible();
   });
 
   test('lists user properties in order, with repeated keys', async () => {

@@ -1,22 +1,18 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatByteCount, formatNumber } from '../../services/formatting';
-import { formatSegment } from '../../services/topics/formatTopic';
-import { getLastSegment } from '../../services/topics/topicPaths';
+import { formatNumber } from '../../services/formatting';
 import type { Message } from '../../types/topics';
 import { useAppStore } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
 import { MissingBroker } from '../brokers/MissingBroker';
 import type { MessageTab } from '../navigation/routes';
 import { SPACING } from '../theme/tokens';
-import { FavoriteButton } from '../topics/FavoriteButton';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { MessageActions } from './MessageActions';
+import { MessageHeader } from './MessageHeader';
 import { listStandardProperties } from './MessageProperties';
 import { MessageSummary } from './MessageSummary';
 import { MessageTabs } from './MessageTabs';
@@ -52,10 +48,6 @@ function PropertiesRow({ message, onPress }: { message: Message; onPress: () => 
   );
 }
 
-function describeDelivery({ qos, retain, size }: Message): string {
-  return [`QoS ${qos}`, ...(retain ? ['Retained'] : []), formatByteCount(size)].join(' · ');
-}
-
 /** A pane with one topic's messages. The props are initial values: give it a `key` to open another message. */
 export function MessageDetails({
   brokerId,
@@ -66,8 +58,8 @@ export function MessageDetails({
   matchCase = false,
   onBack,
 }: MessageDetailsProps): ReactNode {
-  const brokerName = useBroker(brokerId)?.name;
-  const hasBroker = brokerName !== undefined;
+  const broker = useBroker(brokerId);
+  const hasBroker = broker !== undefined;
   const selection = useMessageSelection(brokerId, topic, messageId);
   const { message } = selection;
   const { showMenu, showProperties } = useMessageMenu(brokerId, topic);
@@ -90,14 +82,14 @@ export function MessageDetails({
 
   return (
     <View style={styles.pane} onLayout={(event) => setSize(event.nativeEvent.layout)}>
-      <ScreenHeader
-        title={formatSegment(getLastSegment(topic))}
-        subtitle={isCompact && message ? describeDelivery(message) : brokerName}
+      <MessageHeader
+        broker={broker}
+        topic={topic}
+        message={message}
+        showsDelivery={isCompact}
         onBack={onBack}
-      >
-        <FavoriteButton brokerId={brokerId} path={topic} />
-        <IconButton icon="ellipsis-horizontal" label="Message menu" onPress={() => showMenu(message)} />
-      </ScreenHeader>
+        onShowMenu={() => showMenu(message)}
+      />
       {message && selection.isRequestedMessageMissing && (
         <View style={styles.block}>
           <Banner tone="warning">That message is no longer stored. This is the latest.</Banner>

@@ -11,15 +11,9 @@ import { Badge, BadgeRow } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ROW_PADDING } from '../ui/Row';
-import { useAge } from '../ui/useClock';
 import { useCopy } from '../ui/useCopy';
 
-function AgeBadge({ timestamp }: { timestamp: number }): ReactNode {
-  const age = useAge(timestamp);
-  return <Badge icon="time-outline" label={age} />;
-}
-
-/** The card with a message's topic, QoS, retain flag, size, content type and age. */
+/** The card with a message's topic, QoS, retain flag, size and content type. */
 export function MessageSummary({ message }: { message: Message }): ReactNode {
   const copy = useCopy();
   const isBinary = previewPayload(message.payload).kind === 'binary';
@@ -43,7 +37,6 @@ export function MessageSummary({ message }: { message: Message }): ReactNode {
           {message.retain && <Badge label="Retained" tone="accent" />}
           <Badge label={formatByteCount(message.size)} />
           {typeLabel !== undefined && <Badge label={typeLabel} />}
-          <AgeBadge timestamp={message.receivedAt} />
         </BadgeRow>
       </View>
     </Card>

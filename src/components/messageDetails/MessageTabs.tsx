@@ -1,10 +1,13 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasChartValues } from '../../services/charts/chartSeries';
 import { getOfferedDecoderIds } from '../../services/decoders/decodeMessage';
 import { matchesOnlyInHex } from '../../services/payloads/searchPayload';
 import { parseSearchQuery } from '../../services/payloads/searchQuery';
 import type { Message } from '../../types/topics';
+import { ChangesTab } from '../changes/ChangesTab';
+import { ChartTab } from '../charts/ChartTab';
 import type { MessageTab } from '../navigation/routes';
 import { selectDecoderId, type ViewOptions } from '../payloads/payloadViews';
 import type { SearchInput } from '../payloads/usePayloadSearch';
@@ -55,7 +58,8 @@ export function MessageTabs({
 
   const offeredDecoderIds = useMemo(() => getOfferedDecoderIds(message), [message]);
   const decoderId = selectDecoderId(message, options.view, offeredDecoderIds);
-  const isTabAvailable = { payload: true, changes: false, chart: false, history: true };
+  const hasChart = useMemo(() => hasChartValues(history, decoderId), [history, decoderId]);
+  const isTabAvailable = { payload: true, changes: history.length > 1, chart: hasChart, history: true };
   const tabs = (Object.keys(TAB_LABELS) as MessageTab[]).filter((candidate) => isTabAvailable[candidate]);
   const tab = tabs.find((candidate) => candidate === chosenTab) ?? 'payload';
 
@@ -88,6 +92,10 @@ export function MessageTabs({
           {payloadFooter}
         </View>
       )}
+      {tab === 'changes' && (
+        <ChangesTab message={message} previousMessage={previousMessage} decoderId={decoderId} />
+      )}
+      {tab === 'chart' && <ChartTab history={history} decoderId={decoderId} />}
       {tab === 'history' && <HistoryTab history={history} selectedMessage={message} onOpen={openMessage} />}
     </>
   );

@@ -1,12 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAX_LIVE_COMPARISON_BYTE_COUNT } from '../../services/changes/comparePayloads';
 import { decodeMessage, getDecodedMessage } from '../../services/decoders/decodeMessage';
 import type { DecoderId } from '../../services/decoders/decoderTypes';
 import { formatByteCount } from '../../services/formatting';
 import { MAX_INCOMING_PACKET_BYTE_COUNT } from '../../services/mqtt/PacketSplitter';
-import { TRUNCATED_BYTE_COUNT } from '../../services/payloads/inspectPayload';
 import type { Message } from '../../types/topics';
+import { DecodeFailureBanner } from '../decoders/DecodeFailureBanner';
+import { ImageView } from '../decoders/ImageView';
 import { PayloadToolbar } from '../payloads/PayloadToolbar';
 import { PayloadViewer } from '../payloads/PayloadViewer';
 import type { ViewOptions } from '../payloads/payloadViews';
@@ -33,7 +35,7 @@ export function PayloadTab({
   const decodedMessage = result?.kind === 'message' ? result.message : undefined;
   const appliedDecoderId = decodedMessage && decoderId;
   // Large payloads get no change marks, so their previous message is not worth decoding.
-  const isComparable = (decodedMessage ?? message).size <= TRUNCATED_BYTE_COUNT;
+  const isComparable = (decodedMessage ?? message).size <= MAX_LIVE_COMPARISON_BYTE_COUNT;
   const comparedMessage = useMemo(
     () =>
       isComparable ? previousMessage && getDecodedMessage(previousMessage, appliedDecoderId) : undefined,
@@ -69,11 +71,15 @@ export function PayloadTab({
           onChangeOptions={viewerProps.onChangeOptions}
         />
         <Divider />
+        <ImageView image={result.image} />
       </Card>
     );
   }
   return (
     <>
+      {decoderId && result?.kind === 'failure' && (
+        <DecodeFailureBanner decoderId={decoderId} failure={result.failure} />
+      )}
       <PayloadViewer
         message={decodedMessage ?? message}
         previousMessage={comparedMessage}

@@ -1,7 +1,12 @@
+import { router } from 'expo-router';
+
 import { formatTopic } from '../../services/topics/formatTopic';
 import type { Message } from '../../types/topics';
+import { useAppStores } from '../app/useAppStore';
 import type { MenuItem } from '../dialogs/MenuContent';
 import { useDialogs } from '../dialogs/useDialogs';
+import { useExportActions } from '../export/useExportActions';
+import { getRetainedHref } from '../navigation/routes';
 import { useClearMessages } from '../topics/useClearMessages';
 import { useCopy } from '../ui/useCopy';
 import { MessageProperties } from './MessageProperties';
@@ -14,7 +19,9 @@ interface MessageMenu {
 export function useMessageMenu(brokerId: string, topic: string): MessageMenu {
   const dialogs = useDialogs();
   const copy = useCopy();
+  const { topicStore } = useAppStores();
   const clearMessages = useClearMessages(brokerId);
+  const { getPayloadActions, getHistoryActions } = useExportActions();
 
   function showProperties(message: Message): void {
     void dialogs.showSheet({
@@ -24,8 +31,18 @@ export function useMessageMenu(brokerId: string, topic: string): MessageMenu {
   }
 
   function getMessageItems(message: Message): MenuItem[] {
+    const reader = topicStore.getState().getLiveReader(brokerId);
     return [
       { label: 'Properties', icon: 'information-circle-outline', onPress: () => showProperties(message) },
+      ...getPayloadActions(message),
+      ...getHistoryActions(reader, topic, { includeDescendants: false }),
+      {
+        label: 'Clear retained message',
+        detail: 'From the broker',
+        icon: 'cloud-offline-outline',
+        isDestructive: true,
+        onPress: () => router.push(getRetainedHref(brokerId, topic, { isTopicOnly: true })),
+      },
       {
         label: 'Clear messages',
         detail: 'From this device only',

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import type { TextSpan } from '../../services/payloads/layout/rowSpans';
 import { createThemedStyles } from '../theme/ThemeContext';
+import { DARK_COLORS, LIGHT_COLORS } from '../theme/tokens';
 
 /**
  * Colors JSON tokens and search matches. Place it inside a text element or a text input. Plain text
@@ -30,5 +31,6 @@ const useStyles = createThemedStyles((colors) => ({
   printableByte: { color: colors.jsonKey },
   zeroByte: { color: colors.textSecondary },
   match: { color: colors.text, backgroundColor: colors.searchHighlight },
-  activeMatch: { color: colors.surface, backgroundColor: colors.warning },
+  // Dark text on amber in both color schemes.
+  activeMatch: { color: LIGHT_COLORS.text, backgroundColor: DARK_COLORS.warning },
 }));

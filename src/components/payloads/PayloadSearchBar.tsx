@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../services/formatting';
 import { MAX_PAYLOAD_MATCH_COUNT } from '../../services/payloads/searchPayload';
+import { useColors } from '../theme/ThemeContext';
 import { MAX_CHROME_FONT_SCALE, SPACING, TEXT_STYLES } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
@@ -14,6 +15,8 @@ import type { PayloadSearch, SearchInput } from './usePayloadSearch';
 interface PayloadSearchBarProps {
   input: SearchInput;
   search: PayloadSearch;
+  /** True while the rows up to the active match are still being laid out. */
+  isLocating: boolean;
   isHexView: boolean;
   onChange: (input: SearchInput) => void;
 }
@@ -25,7 +28,14 @@ function describeMatches({ matches = [], activeIndex }: PayloadSearch): string {
     : `${formatNumber(activeIndex + 1)} of ${formatNumber(matches.length)}${limitMark}`;
 }
 
-export function PayloadSearchBar({ input, search, isHexView, onChange }: PayloadSearchBarProps): ReactNode {
+export function PayloadSearchBar({
+  input,
+  search,
+  isLocating,
+  isHexView,
+  onChange,
+}: PayloadSearchBarProps): ReactNode {
+  const colors = useColors();
   const hasMatches = Boolean(search.matches?.length);
   return (
     <View style={styles.bar}>
@@ -47,7 +57,8 @@ export function PayloadSearchBar({ input, search, isHexView, onChange }: Payload
         isSelected={input.matchCase}
         onPress={() => onChange({ ...input, matchCase: !input.matchCase })}
       />
-      {search.matches && (
+      {isLocating && <ActivityIndicator aria-label="Going to the match" color={colors.accent} />}
+      {search.matches && !isLocating && (
         <AppText
           aria-live="polite"
           variant="secondary"

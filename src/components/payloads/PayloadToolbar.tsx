@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { PayloadFormat } from '../../services/payloads/inspectPayload';
 import type { TextEncoding } from '../../services/payloads/textEncoding';
+import { DECODER_LABELS } from '../decoders/decoderLabels';
 import { SPACING } from '../theme/tokens';
 import { Chip } from '../ui/Chip';
 import { isPayloadFormat, type PayloadView, type ViewOptions } from './payloadViews';
@@ -40,7 +41,7 @@ export function PayloadToolbar({
             <Chip
               key={view}
               role="radio"
-              label={isPayloadFormat(view) ? FORMAT_LABELS[view] : view}
+              label={isPayloadFormat(view) ? FORMAT_LABELS[view] : DECODER_LABELS[view]}
               isSelected={view === selectedView}
               onPress={() => onChangeOptions({ view })}
             />

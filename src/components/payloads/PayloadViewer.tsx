@@ -71,6 +71,8 @@ export function PayloadViewer({
 
   const formats: PayloadFormat[] =
     payload.format === 'json' && !decoderId ? ['json', 'text', 'hex'] : ['text', 'hex'];
+  const isLocatingMatch =
+    search.revealRequest !== undefined && layout.findRowIndex(search.revealRequest.offset) === undefined;
   const hasCollapsedRows = collapsedRows.visibleLayout.rowCount < layout.rowCount;
   const hasNestedNodes = (layout.containers?.size ?? 0) > 1;
 
@@ -91,7 +93,7 @@ export function PayloadViewer({
           />
         )}
         <IconButton
-          icon={searchInput ? 'close' : 'search'}
+          icon="search"
           label={searchInput ? 'Close search' : 'Search payload'}
           size={21}
           onPress={() =>
@@ -106,6 +108,7 @@ export function PayloadViewer({
           <PayloadSearchBar
             input={searchInput}
             search={search}
+            isLocating={isLocatingMatch}
             isHexView={format === 'hex'}
             onChange={(input) => onChangeOptions({ searchInput: input })}
           />

@@ -94,6 +94,6 @@ export function TextRow({
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   pressedRow: { backgroundColor: colors.surfaceInset },
-  lineNumber: { textAlign: 'right' },
+  lineNumber: { flexShrink: 0, textAlign: 'right' },
   chevron: { width: CHEVRON_WIDTH, alignItems: 'center', justifyContent: 'center' },
 }));

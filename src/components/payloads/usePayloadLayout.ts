@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { InspectedPayload, PayloadFormat } from '../../services/payloads/inspectPayload';
+import { completeLayout } from '../../services/payloads/layout/completeLayout';
 import { getBytesPerRow, layOutHex } from '../../services/payloads/layout/hexLayout';
 import { layOutJson } from '../../services/payloads/layout/jsonLayout';
 import type { RowLayout } from '../../services/payloads/layout/rowLayout';
@@ -60,12 +61,10 @@ export function usePayloadLayout(
   const [progress, setProgress] = useState({ firstLayout, layout: firstLayout });
   const layout = progress.firstLayout === firstLayout ? progress.layout : firstLayout;
 
-  useEffect(() => {
-    const { layOutNextSlice } = layout;
-    const timer =
-      layOutNextSlice && setTimeout(() => setProgress({ firstLayout, layout: layOutNextSlice() }));
-    return () => clearTimeout(timer);
-  }, [firstLayout, layout]);
+  useEffect(
+    () => completeLayout(firstLayout, (nextLayout) => setProgress({ firstLayout, layout: nextLayout })),
+    [firstLayout],
+  );
 
   return { source, layout };
 }

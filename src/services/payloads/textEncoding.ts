@@ -59,11 +59,14 @@ export function findNonLatin1Character(text: string): string | undefined {
 
 /** Throws a `RangeError` if `encoding` is Latin-1 and `findNonLatin1Character` finds a character. */
 export function encodeText(text: string, encoding: TextEncoding = 'utf8'): Uint8Array {
-  const invalidCharacter = encoding === 'latin1' ? findNonLatin1Character(text) : undefined;
+  if (encoding === 'utf8') {
+    return new TextEncoder().encode(text);
+  }
+  const invalidCharacter = findNonLatin1Character(text);
   if (invalidCharacter !== undefined) {
     throw new RangeError(`character "${invalidCharacter}" is outside the range of encoding latin1`);
   }
-  return new Uint8Array(Buffer.from(text, encoding));
+  return new Uint8Array(Buffer.from(text, 'latin1'));
 }
 
 /** Returns a view of at most `maxByteCount` leading bytes that does not end inside a UTF-8 sequence. */

@@ -22,6 +22,25 @@ function createContainerPath(text: string, line: JsonLine, parent: OpenContainer
   return parent ? `${parent.path}/${text.slice(line.start, line.keyEnd) || parent.childCount}` : '$';
 }
 
+function findJsonRowEnd(
+  text: string,
+  line: JsonLine,
+  start: number,
+  lineEnd: number,
+  columnCount: number,
+): number {
+  // One column is reserved for the space that is added after a colon.
+  const rowColumnCount = columnCount - getJsonIndent(line.depth, start > line.start, columnCount) - 1;
+  const end = findRowEnd(text, start, lineEnd, rowColumnCount);
+  if (end === lineEnd || start >= line.valueStart || end <= line.valueStart) {
+    return end;
+  }
+  // A value that fits on a row of its own is not split.
+  return findJsonRowEnd(text, line, line.valueStart, lineEnd, columnCount) === lineEnd
+    ? line.valueStart
+    : end;
+}
+
 function exceedsDepthLimit(text: string, line: JsonLine): boolean {
   return line.depth >= MAX_JSON_DEPTH && '{['.includes(text[line.valueStart]);
 }
@@ -59,9 +78,7 @@ function* generateJsonRows(
     let start = jsonLine.start;
     do {
       const isContinuation = start > jsonLine.start;
-      // One column is reserved for the space that is added after a colon.
-      const textColumnCount = columnCount - getJsonIndent(depth, isContinuation, columnCount) - 1;
-      const end = findRowEnd(text, start, lineEnd, textColumnCount);
+      const end = findJsonRowEnd(text, jsonLine, start, lineEnd, columnCount);
       yield { start, end, lineNumber: isContinuation ? undefined : lineNumber, jsonLine, containerPath };
       rowIndex += 1;
       start = end;

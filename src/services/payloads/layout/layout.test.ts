@@ -12,8 +12,8 @@ import { layOutText } from './textLayout';
 const NO_MATCHES = { ranges: [], activeRange: undefined };
 const NESTED_JSON = '{"a":{"b":[1,2]},"c":[3],"d":4}';
 
-function completeLayout(layout) {
-  return layout.layOutNextSlice ? completeLayout(layout.layOutNextSlice()) : layout;
+function layOutAllSlices(layout) {
+  return layout.layOutNextSlice ? layOutAllSlices(layout.layOutNextSlice()) : layout;
 }
 
 function listRows(layout) {
@@ -52,7 +52,7 @@ describe('text', () => {
     const layout = layOutText('a'.repeat(100_000), 40);
 
     expect(layout.findRowIndex(99_999)).toBeUndefined();
-    expect(completeLayout(layout).findRowIndex(99_999)).toBe(2_499);
+    expect(layOutAllSlices(layout).findRowIndex(99_999)).toBe(2_499);
   });
 });
 
@@ -87,6 +87,12 @@ describe('JSON', () => {
     );
   });
 
+  test('moves a value to its own row before splitting it', () => {
+    const text = '{"address":"0x00158d00"}';
+
+    expect(listRowTexts(text, layOutJson(text, 20))).toEqual(['{', '"address": ', '"0x00158d00"', '}']);
+  });
+
   test('shows any prefix of a document', () => {
     for (let length = 1; length < NESTED_JSON.length; length += 1) {
       const prefix = NESTED_JSON.slice(0, length);
@@ -99,7 +105,7 @@ describe('JSON', () => {
     [256, undefined],
     [257, true],
   ])('%i levels of nesting set isTooDeep to %s', (depth, expectedValue) => {
-    expect(completeLayout(layOutJson('['.repeat(depth) + ']'.repeat(depth), 40)).isTooDeep).toBe(
+    expect(layOutAllSlices(layOutJson('['.repeat(depth) + ']'.repeat(depth), 40)).isTooDeep).toBe(
       expectedValue,
     );
   });

@@ -1,8 +1,8 @@
 import type { JsonLine } from '../jsonLines';
 import type { OffsetRange } from '../searchQuery';
 
-/** About 10 ms of work on Hermes. */
-export const ROWS_PER_SLICE = 1_000;
+/** About 5 ms of work on Hermes. */
+export const ROWS_PER_SLICE = 500;
 
 /** One fixed-height row of a payload view. It covers characters in text, and bytes in hex. */
 export interface PayloadRow extends OffsetRange {
@@ -83,10 +83,10 @@ export function layOutSlice(
     }
   }
   const readyRowCount = rows.length;
-  const readyLength = isComplete ? Infinity : rows[readyRowCount - 1].end;
+  const readyLength = isComplete ? textLength : rows[readyRowCount - 1].end;
   let nextLayout: RowLayout | undefined;
   return {
-    rowCount: Math.max(readyRowCount, Math.ceil((readyRowCount * textLength) / readyLength)),
+    rowCount: isComplete ? readyRowCount : Math.ceil((readyRowCount * textLength) / Math.max(1, readyLength)),
     containers,
     getRow: (rowIndex) => (rowIndex < readyRowCount ? rows[rowIndex] : undefined),
     findRowIndex: (offset) =>
