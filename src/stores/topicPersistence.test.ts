@@ -157,6 +157,13 @@ describe('storage faults', () => {
     expect(await app.getRestoredTopics()).toEqual(['saved']);
   });
 
+  test('deleting a broker rejects when its topics cannot be deleted', async () => {
+    const app = await launchApp(['saved']);
+    app.getDatabase().exec('PRAGMA query_only = ON');
+
+    await expect(app.actions.removeBroker(BROKER_ID)).rejects.toThrow('cannot delete the stored messages');
+  });
+
   test('a full disk is reported and the topics stay in memory', async () => {
     const app = await receiveOnFullDisk();
 

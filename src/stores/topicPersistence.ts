@@ -18,13 +18,14 @@ const SAVE_RETRY_INTERVAL_MS = 30_000;
 const MAX_BATCH_RECORD_COUNT = 500;
 const MAX_BATCH_BYTES = 2 * 1024 * 1024;
 
-/** No method rejects: a storage fault becomes a notice, and the trees keep working in memory. */
+/** A storage fault becomes a notice, and the trees keep working in memory. */
 export interface TopicPersistence {
   restoreTopics(onRecord: (brokerId: string, record: TopicRecord) => void): Promise<void>;
   /** Saves batches at intervals until nothing is unsaved. */
   scheduleSave(): void;
   /** Saves everything that is unsaved now, without timers, which stop in the background. */
   flushChanges(): Promise<void>;
+  /** The only method that rejects, so that the broker stays listed and its deletion can be repeated. */
   deleteBroker(brokerId: string): Promise<void>;
   dispose(): void;
 }
@@ -74,6 +75,7 @@ export function createTopicPersistence({
   }
 
   async function discardDamagedDatabase(): Promise<void> {
+    hasWriteFailed = false;
     addNotice('discarded');
     await recreateDatabase().catch(() => addNotice('writeFailed'));
   }
@@ -147,7 +149,10 @@ export function createTopicPersistence({
       scheduleSave();
     },
 
-    deleteBroker: (brokerId) => enqueueWrite((openDatabase) => openDatabase.deleteBroker(brokerId)),
+    async deleteBroker(brokerId) {
+      await enqueueWrite((openDatabase) => openDatabase.deleteBroker(brokerId));
+      if (hasWriteFailed) throw new Error(`cannot delete the stored messages of brokerId "${brokerId}"`);
+    },
 
     dispose() {
       isDisposed = true;

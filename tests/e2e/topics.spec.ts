@@ -96,7 +96,12 @@ test('Back returns to the level tapped from', async ({ page, broker, openBroker 
   await expect(getCrumbs(page)).toHaveText(['All topics']);
 });
 
-test('shows the last messages after a restart without a network', async ({ page, broker, openBroker, openApp }) => {
+test('shows the last messages after a restart without a network', async ({
+  page,
+  broker,
+  openBroker,
+  openApp,
+}) => {
   await openBroker();
   await broker.publish('thermostat', '21.5');
   await expect(getTopicRow(page, 'thermostat')).toBeVisible();
@@ -109,7 +114,11 @@ test('shows the last messages after a restart without a network', async ({ page,
   await expect(getTopicRow(page, 'thermostat')).toContainText('21.5');
 });
 
-test('navigates through levels with special characters and copies the exact topic', async ({ page, broker, openBroker }) => {
+test('navigates through levels with special characters and copies the exact topic', async ({
+  page,
+  broker,
+  openBroker,
+}) => {
   const topic = '%2F/?&/../💡/__proto__//b ';
   await openBroker();
   await broker.publish(topic, '1');

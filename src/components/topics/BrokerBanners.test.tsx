@@ -7,7 +7,10 @@ import { getBrokerHref } from '../navigation/routes';
 
 const NOT_AUTHORIZED = 0x87;
 
-async function openBroker(arrange: (app: PhoneApp) => unknown = () => undefined, settings: Partial<BrokerSettings> = {}) {
+async function openBroker(
+  arrange: (app: PhoneApp) => unknown = () => undefined,
+  settings: Partial<BrokerSettings> = {},
+) {
   const app = await createPhoneApp();
   await arrange(app);
   const broker = await app.addConnectedBroker(settings);
@@ -42,9 +45,12 @@ test('names a rejected filter', async () => {
 });
 
 test('shows a subscription that was granted at a lower QoS as granted', async () => {
-  await openBroker((app) => (app.fakeBroker.serverLimits = { ...app.fakeBroker.serverLimits, maximumQos: 1 }), {
-    subscriptions: [{ filter: '#', qos: 2 }],
-  });
+  await openBroker(
+    (app) => (app.fakeBroker.serverLimits = { ...app.fakeBroker.serverLimits, maximumQos: 1 }),
+    {
+      subscriptions: [{ filter: '#', qos: 2 }],
+    },
+  );
 
   await pressButton('Broker actions');
   fireEvent.press(screen.getByText('Subscriptions'));
@@ -103,10 +109,13 @@ test('says how many topics were dropped past the limit', async () => {
   expect(screen.getByText(/^Dropped 2 quiet topics/)).toBeOnTheScreen();
 });
 
-test.each([true, false])('with keepScreenAwake %s, holds the display on accordingly', async (keepScreenAwake) => {
-  const useKeepAwake = jest.spyOn(KeepAwake, 'useKeepAwake').mockClear();
+test.each([true, false])(
+  'with keepScreenAwake %s, holds the display on accordingly',
+  async (keepScreenAwake) => {
+    const useKeepAwake = jest.spyOn(KeepAwake, 'useKeepAwake').mockClear();
 
-  await openBroker((app) => app.stores.settingsStore.getState().updateSettings({ keepScreenAwake }));
+    await openBroker((app) => app.stores.settingsStore.getState().updateSettings({ keepScreenAwake }));
 
-  expect(useKeepAwake.mock.calls.length > 0).toBe(keepScreenAwake);
-});
+    expect(useKeepAwake.mock.calls.length > 0).toBe(keepScreenAwake);
+  },
+);

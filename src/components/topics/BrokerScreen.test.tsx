@@ -35,7 +35,10 @@ function getRowIndex(row: ReturnType<typeof screen.getByTestId>): number {
 
 /** FlashList positions its cells absolutely, so the order of the elements is not that of the rows. */
 function getRowNames() {
-  return screen.getAllByTestId('topic-row').sort((first, second) => getRowIndex(first) - getRowIndex(second)).map((row) => within(row).getAllByText(/./)[0].props.children);
+  return screen
+    .getAllByTestId('topic-row')
+    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
+    .map((row) => within(row).getAllByText(/./)[0].props.children);
 }
 
 function getCrumbLabels() {
@@ -200,7 +203,9 @@ describe('actions', () => {
 
     await pressButton(answer);
 
-    expect(app.stores.topicStore.getState().getLiveReader(broker.id).getBranchTopics(null)).toEqual(expectedTopics);
+    expect(app.stores.topicStore.getState().getLiveReader(broker.id).getBranchTopics(null)).toEqual(
+      expectedTopics,
+    );
     expect(app.fakeBroker.publishedMessages).toEqual([]);
   });
 });

@@ -7,6 +7,7 @@ import { useAppStores } from '../app/useAppStore';
 import { useConnectionState } from '../connection/useConnectionState';
 import type { MenuItem } from '../dialogs/MenuContent';
 import { useDialogs } from '../dialogs/useDialogs';
+import { useExportActions } from '../export/useExportActions';
 import { getBrokerEditorHref } from '../navigation/routes';
 import { useOpenSidebar } from '../navigation/useOpenSidebar';
 import { useCopy } from '../ui/useCopy';
@@ -15,10 +16,11 @@ import { useSubscriptionsSheet } from './useSubscriptionsSheet';
 
 /** Returns a function that shows the actions for the broker and for the branch at `path`. */
 export function useBrokerMenu(broker: Broker, path: BranchPath): () => void {
-  const { connectionStore } = useAppStores();
+  const { connectionStore, topicStore } = useAppStores();
   const { status } = useConnectionState(broker.id);
   const { showMenu } = useDialogs();
   const openSidebar = useOpenSidebar();
+  const { getHistoryActions } = useExportActions();
   const copyText = useCopy();
   const clearMessages = useClearMessages(broker.id);
   const showSubscriptions = useSubscriptionsSheet(broker.id);
@@ -51,7 +53,12 @@ export function useBrokerMenu(broker: Broker, path: BranchPath): () => void {
   }
 
   function getMessageItems(): MenuItem[] {
+    const { readers, emptyReader } = topicStore.getState();
+    const reader = readers[broker.id] ?? emptyReader;
+    const hasMessages = path === null ? reader.topicCount > 0 : reader.getTopic(path) !== undefined;
+    if (!hasMessages) return [];
     return [
+      ...getHistoryActions(reader, path, { includeDescendants: true }),
       {
         label: 'Clear messages',
         detail: 'From this device only',
