@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatAddress } from '../../services/formatting';
 import type { Broker } from '../../types/broker';
 import { useAppStore } from '../app/useAppStore';
+import { UnverifiedBadge } from '../brokers/SecurityBadge';
+import { useStatusLabel } from '../brokers/useStatusLabel';
 import { useConnectionState } from '../connection/useConnectionState';
 import { useDialogs } from '../dialogs/useDialogs';
 import { SPACING } from '../theme/tokens';
@@ -18,10 +20,11 @@ interface BrokerRowProps {
 
 export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
   const brokers = useAppStore('brokerStore', (state) => state.brokers);
-  const { status, lastError } = useConnectionState(broker.id);
+  const connectionState = useConnectionState(broker.id);
+  const { label, tone } = useStatusLabel(connectionState);
   const dialogs = useDialogs();
-  const isConnected = status === 'connected';
-  const offlineDetail = lastError?.code === 'noNetwork' ? 'No network' : 'Connects when you send';
+  const { status } = connectionState;
+  const offlineDetail = status === 'disconnected' ? 'Connects when you send' : label;
 
   function showBrokers(): void {
     const items = brokers.map((option) => ({
@@ -34,9 +37,10 @@ export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
   }
 
   return (
-    <Row label="Broker" detail={isConnected ? undefined : offlineDetail} onPress={showBrokers}>
+    <Row label="Broker" detail={status === 'connected' ? undefined : offlineDetail} onPress={showBrokers}>
       <View style={styles.value}>
-        {isConnected && <StatusDot tone="success" />}
+        <UnverifiedBadge broker={broker} />
+        <StatusDot tone={tone} />
         <AppText color="textSecondary" numberOfLines={2} style={styles.name}>
           {broker.name}
         </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTopic } from '../../services/topics/formatTopic';
 import type { PublishTemplate } from '../../types/templates';
 import { useBroker } from '../app/useBroker';
+import { UnverifiedBadge } from '../brokers/SecurityBadge';
 import { DraftBadges, DraftPreview } from '../publish/DraftPreview';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -30,6 +31,7 @@ export function TemplateSummary({ template, lineCount, children }: TemplateSumma
       </View>
       <BadgeRow>
         {broker && <Badge label={broker.name} icon="server-outline" />}
+        {broker && <UnverifiedBadge broker={broker} />}
         <DraftBadges draft={template} />
         {children}
       </BadgeRow>
