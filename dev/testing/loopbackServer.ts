@@ -36,14 +36,3 @@ export async function findFreePorts(portCount: number): Promise<number[]> {
   await Promise.all(servers.map((server) => server.close()));
   return servers.map(({ port }) => port);
 }
-
-/** Returns a function that listens like `listenOnLoopback` and closes the server after the test. */
-export function setUpLoopbackServers(): (server: net.Server) => Promise<number> {
-  const servers: LoopbackServer[] = [];
-  afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
-  return async (server) => {
-    const loopbackServer = await listenOnLoopback(server);
-    servers.push(loopbackServer);
-    return loopbackServer.port;
-  };
-}

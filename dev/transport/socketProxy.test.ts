@@ -3,7 +3,8 @@ import net from 'node:net';
 import { WebSocket } from 'ws';
 
 import { createPageSocketOpener } from '../testing/createPageSocketOpener';
-import { LOOPBACK_HOST, setUpLoopbackServers } from '../testing/loopbackServer';
+import { LOOPBACK_HOST } from '../testing/loopbackServer';
+import { setUpLoopbackServers } from '../testing/setUpLoopbackServers';
 import { startSocketProxy } from './socketProxy';
 
 const PREVIEW_ORIGIN = 'http://localhost:8081';

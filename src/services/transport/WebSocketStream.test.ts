@@ -5,7 +5,8 @@ import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 
 import { readBytes } from '../../../dev/testing/byteStreams';
-import { LOOPBACK_HOST, setUpLoopbackServers } from '../../../dev/testing/loopbackServer';
+import { LOOPBACK_HOST } from '../../../dev/testing/loopbackServer';
+import { setUpLoopbackServers } from '../../../dev/testing/setUpLoopbackServers';
 import { createServerFrame } from '../../../dev/testing/webSocketFixtures';
 import { openNodeSocket } from '../../../dev/transport/nodeSocket';
 import { openTransport } from './openTransport';

@@ -9,7 +9,8 @@ import {
   readServerCredentials,
 } from '../../../dev/certificates/brokers/brokerCertificates';
 import { readBytes } from '../../../dev/testing/byteStreams';
-import { findFreePorts, setUpLoopbackServers } from '../../../dev/testing/loopbackServer';
+import { findFreePorts } from '../../../dev/testing/loopbackServer';
+import { setUpLoopbackServers } from '../../../dev/testing/setUpLoopbackServers';
 import { describeEachSocket } from './describeEachSocket';
 
 const listen = setUpLoopbackServers();

@@ -8,7 +8,7 @@ import {
   readIdentity,
   readServerCredentials,
 } from '../../../dev/certificates/brokers/brokerCertificates';
-import { setUpLoopbackServers } from '../../../dev/testing/loopbackServer';
+import { setUpLoopbackServers } from '../../../dev/testing/setUpLoopbackServers';
 import { startMosquitto } from '../support/mosquitto';
 import { describeEachSocket } from './describeEachSocket';
 import { CONNACK_ACCEPTED, exchangeConnect } from './exchangeConnect';

@@ -9,7 +9,7 @@ import {
   readServerCredentials,
 } from '../../../dev/certificates/brokers/brokerCertificates';
 import { readBytes, readChunks } from '../../../dev/testing/byteStreams';
-import { setUpLoopbackServers } from '../../../dev/testing/loopbackServer';
+import { setUpLoopbackServers } from '../../../dev/testing/setUpLoopbackServers';
 import { describeEachSocket } from './describeEachSocket';
 
 const KIB = 1024;

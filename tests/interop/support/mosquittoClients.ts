@@ -8,8 +8,8 @@ import { findProgram } from './programs';
 
 const SUBSCRIBER_TIMEOUT_SEC = 50;
 const MESSAGE_PREFIX = 'message ';
-/** QoS, retain flag, payload as hex, content type, user properties and topic, separated by tabs. */
-const MESSAGE_FORMAT = `${MESSAGE_PREFIX}%q\\t%r\\t%x\\t%C\\t%P\\t%t`;
+/** The fields that `parseMessage` reads, separated by tabs. The payload is hex. */
+const MESSAGE_FORMAT = `${MESSAGE_PREFIX}%q\\t%r\\t%x\\t%C\\t%P\\t%R\\t%D\\t%E\\t%t`;
 
 interface ClientOptions {
   /** The port of a plain TCP listener. */
@@ -29,6 +29,11 @@ export interface ReceivedMessage {
   contentType: string;
   /** As `key:value key:value`. */
   userProperties: string;
+  responseTopic: string;
+  /** As text. */
+  correlationData: string;
+  /** The remaining lifetime, or 0 without the property. */
+  messageExpirySec: number;
 }
 
 function spawnClient(program: string, options: ClientOptions, programArguments: string[]) {
@@ -67,9 +72,17 @@ export async function runMosquittoPub(
 }
 
 function parseMessage(line: string): ReceivedMessage {
-  const [qos, retain, hex, contentType, userProperties, topic] = line
-    .slice(MESSAGE_PREFIX.length)
-    .split('\t');
+  const [
+    qos,
+    retain,
+    hex,
+    contentType,
+    userProperties,
+    responseTopic,
+    correlationData,
+    messageExpiry,
+    topic,
+  ] = line.slice(MESSAGE_PREFIX.length).split('\t');
   return {
     topic,
     payload: Buffer.from(hex, 'hex'),
@@ -77,6 +90,9 @@ function parseMessage(line: string): ReceivedMessage {
     retain: retain === '1',
     contentType,
     userProperties,
+    responseTopic,
+    correlationData,
+    messageExpirySec: Number(messageExpiry),
   };
 }
 
