@@ -11,7 +11,7 @@ import { MAX_INCOMING_PACKET_BYTE_COUNT, PacketSplitter, type RawPacket } from '
 
 function splitPackets(chunks: Uint8Array[]) {
   const packets: RawPacket[] = [];
-  const splitter = new PacketSplitter((packet) => packets.push(packet));
+  const splitter = new PacketSplitter((packet) => packets.push({ ...packet }));
   chunks.forEach((chunk) => splitter.addChunk(chunk));
   return packets;
 }

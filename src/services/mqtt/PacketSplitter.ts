@@ -9,15 +9,23 @@ const OVERSIZED_HEAD_BYTE_COUNT = 128 * 1024;
 
 const MAX_FIXED_HEADER_BYTE_COUNT = 5;
 
-/** One packet, as a range of `bytes`. */
+/** One packet, as a range of `bytes`. The splitter reuses the object for the chunk's next packet. */
 export interface RawPacket {
   readonly bytes: Uint8Array;
-  readonly start: number;
+  /** `bytes.buffer` and `bytes.byteOffset`. On Hermes, each read of those is a native call. */
+  readonly buffer: ArrayBufferLike;
+  readonly byteOffset: number;
+  start: number;
   /** The offset after the fixed header. */
-  readonly bodyStart: number;
-  readonly end: number;
+  bodyStart: number;
+  end: number;
   /** The number of bytes that followed `end` and were discarded. Zero unless the packet is oversized. */
   readonly skippedByteCount: number;
+}
+
+function createRawPacket(bytes: Uint8Array, bodyStart: number, skippedByteCount: number): RawPacket {
+  const { buffer, byteOffset, length } = bytes;
+  return { bytes, buffer, byteOffset, start: 0, bodyStart, end: length, skippedByteCount };
 }
 
 /** Splits a byte stream into packets (MQTT 5, section 2.1). Only a packet that spans chunks is copied. */
@@ -26,16 +34,14 @@ export class PacketSplitter {
   private partialPacket: RawPacket | undefined;
   private partialByteCount = 0;
 
-  constructor(
-    private readonly onPacket: (packet: RawPacket) => void,
-    private readonly maxPacketByteCount = MAX_INCOMING_PACKET_BYTE_COUNT,
-  ) {}
+  constructor(private readonly onPacket: (packet: RawPacket) => void) {}
 
   /** Calls `onPacket` for each packet that `chunk` completes. Throws `malformedPacket`. */
   addChunk(chunk: Uint8Array): void {
-    const { onPacket, maxPacketByteCount, partialHeader, partialPacket } = this;
+    const { onPacket, partialHeader, partialPacket } = this;
     const bytes = partialHeader ? Buffer.concat([partialHeader, chunk]) : chunk;
     const byteCount = bytes.length;
+    const packet = createRawPacket(bytes, 0, 0);
     this.partialHeader = undefined;
 
     let start = partialPacket ? this.continuePacket(partialPacket, bytes, 0) : 0;
@@ -56,8 +62,11 @@ export class PacketSplitter {
       }
 
       const end = bodyStart + remainingLength;
-      if (end <= byteCount && end - start <= maxPacketByteCount) {
-        onPacket({ bytes, start, bodyStart, end, skippedByteCount: 0 });
+      if (end <= byteCount && end - start <= MAX_INCOMING_PACKET_BYTE_COUNT) {
+        packet.start = start;
+        packet.bodyStart = bodyStart;
+        packet.end = end;
+        onPacket(packet);
         start = end;
       } else {
         start = this.continuePacket(this.allocatePacket(bodyStart - start, end - start), bytes, start);
@@ -66,19 +75,10 @@ export class PacketSplitter {
   }
 
   private allocatePacket(headerByteCount: number, packetByteCount: number): RawPacket {
-    const { maxPacketByteCount } = this;
-    const keptByteCount =
-      packetByteCount > maxPacketByteCount
-        ? Math.min(OVERSIZED_HEAD_BYTE_COUNT, maxPacketByteCount)
-        : packetByteCount;
+    const isOversized = packetByteCount > MAX_INCOMING_PACKET_BYTE_COUNT;
+    const bytes = new Uint8Array(isOversized ? OVERSIZED_HEAD_BYTE_COUNT : packetByteCount);
     this.partialByteCount = 0;
-    this.partialPacket = {
-      bytes: new Uint8Array(keptByteCount),
-      start: 0,
-      bodyStart: headerByteCount,
-      end: keptByteCount,
-      skippedByteCount: packetByteCount - keptByteCount,
-    };
+    this.partialPacket = createRawPacket(bytes, headerByteCount, packetByteCount - bytes.length);
     return this.partialPacket;
   }
 
