@@ -7,24 +7,22 @@ import { FormTextRow, FormToggleRow } from './formRows';
 
 export function AdvancedSection(): ReactNode {
   const { control } = useFormContext<BrokerFormValues>();
-  const [mqttVersion, tls, cleanStart, sessionExpirySec] = useWatch({
+  const [mqttVersion, tls, port, transport, cleanStart, sessionExpirySec] = useWatch({
     control,
-    name: ['mqttVersion', 'tls', 'cleanStart', 'sessionExpirySec'],
+    name: ['mqttVersion', 'tls', 'port', 'transport', 'cleanStart', 'sessionExpirySec'],
   });
   const isVersion5 = mqttVersion === '5';
+  const mayNeedAlpn = transport === 'tcp' && port === '443';
   const isSessionLost = !cleanStart && Number(sessionExpirySec) === 0;
 
   return (
-    <Section
-      title="Advanced"
-      footer={tls ? 'AWS IoT on port 443 needs the ALPN protocol x-amzn-mqtt-ca.' : undefined}
-    >
+    <Section title="Advanced">
       <FormTextRow name="keepAliveSec" label="Keep-alive (s)" isMono inputMode="numeric" />
       <FormTextRow name="connectTimeoutSec" label="Connect timeout (s)" isMono inputMode="numeric" />
       <FormToggleRow
         name="cleanStart"
         label={isVersion5 ? 'Clean start' : 'Clean session'}
-        detail="Discard the previous session on connecting"
+        detail="Discard the stored session"
       />
       {isVersion5 && (
         <FormTextRow
@@ -39,7 +37,15 @@ export function AdvancedSection(): ReactNode {
       {tls && (
         <FormTextRow name="sniHost" label="SNI name" placeholder="Same as host" isMono inputMode="url" />
       )}
-      {tls && <FormTextRow name="alpnProtocols" label="ALPN" placeholder="None" isMono />}
+      {tls && (
+        <FormTextRow
+          name="alpnProtocols"
+          label="ALPN"
+          placeholder="None"
+          hint={mayNeedAlpn ? 'AWS IoT needs x-amzn-mqtt-ca on port 443.' : undefined}
+          isMono
+        />
+      )}
     </Section>
   );
 }

@@ -3,19 +3,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import type { Broker } from '../../types/broker';
 import { useAppStore } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
+import { MissingBroker } from '../brokers/MissingBroker';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { BrokerForm } from './BrokerForm';
-
-function EditorMessage({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Edit broker" leading="close" />
-      {children}
-    </Screen>
-  );
-}
 
 /** The form takes its values once, so it waits for the secure store. */
 function StoredBrokerForm({ broker }: { broker: Broker }): ReactNode {
@@ -29,9 +21,10 @@ function StoredBrokerForm({ broker }: { broker: Broker }): ReactNode {
   return loadedSecret ? (
     <BrokerForm broker={broker} storedPassword={loadedSecret.password} />
   ) : (
-    <EditorMessage>
+    <Screen>
+      <ScreenHeader title="Edit broker" leading="close" />
       <EmptyState isLoading title="Loading" />
-    </EditorMessage>
+    </Screen>
   );
 }
 
@@ -39,15 +32,5 @@ function StoredBrokerForm({ broker }: { broker: Broker }): ReactNode {
 export function BrokerEditorScreen({ brokerId }: { brokerId?: string }): ReactNode {
   const broker = useBroker(brokerId);
   if (!brokerId) return <BrokerForm />;
-  if (broker) return <StoredBrokerForm key={broker.id} broker={broker} />;
-  return (
-    <EditorMessage>
-      <EmptyState
-        icon="server-outline"
-        tone="neutral"
-        title="Broker not found"
-        message="It has been deleted."
-      />
-    </EditorMessage>
-  );
+  return broker ? <StoredBrokerForm key={broker.id} broker={broker} /> : <MissingBroker />;
 }

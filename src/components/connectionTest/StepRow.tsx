@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../services/formatting';
 import type { TestReport, TestStep } from '../../types/connectionTest';
+import { isUnverified } from '../brokers/SecurityBadge';
 import { useColors } from '../theme/ThemeContext';
 import { type ColorName, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -35,8 +36,7 @@ export function StepRow({ step, report }: { step: TestStep; report: TestReport }
   const colors = useColors();
   const { kind, status, durationMs } = step;
   const { title, cause, detail } = describeStep(step, report);
-  const isInsecure =
-    kind === 'certificate' && status === 'passed' && report.settings.validation === 'insecure';
+  const isInsecure = kind === 'certificate' && status === 'passed' && isUnverified(report.settings);
   const { label, icon, color } = isInsecure ? INSECURE_APPEARANCE : APPEARANCES[status];
 
   return (
