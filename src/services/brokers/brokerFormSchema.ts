@@ -22,7 +22,7 @@ const MAX_PORTABLE_CLIENT_ID_LENGTH = 23;
 const HOST_NAME_PATTERN = /^(?=.{1,254}$)[\w-]+(\.[\w-]+)*\.?$/;
 const ALPN_PROTOCOL_PATTERN = /^[\x21-\x7e]{1,255}$/;
 
-const TOPIC_MESSAGES: Record<PublishTopicProblem | TopicFilterProblem, string> = {
+export const TOPIC_MESSAGES: Record<PublishTopicProblem | TopicFilterProblem, string> = {
   empty: 'Enter a topic',
   tooLong: 'This topic is too long',
   forbiddenCharacter: 'Remove the invisible control character',
