@@ -9,8 +9,11 @@ function subscribeToNothing(): () => void {
   return () => undefined;
 }
 
-/** A screen below others in the stack stays mounted, so it follows the tree only while it is visible. */
-function useReaderSelection<Value>(brokerId: string, selectValue: (reader: TopicReader) => Value): Value {
+/**
+ * Returns `selectValue` of the broker's current reader, which must be stable for an unchanged tree. A
+ * covered screen stays mounted, so it follows the tree only while it is visible.
+ */
+export function useReaderSelection<Value>(brokerId: string, selectValue: (reader: TopicReader) => Value): Value {
   const { topicStore } = useAppStores();
   const isVisible = useIsScreenVisible();
   return useSyncExternalStore(isVisible ? topicStore.subscribe : subscribeToNothing, () => {
