@@ -13,3 +13,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The drawer library reads this deprecated API at import, which would log a stack trace in every test file.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+
+// expo-router's test library installs Reanimated's stand-in, which lacks hooks that the reorderable list
+// calls. Reanimated itself runs under Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// Metro bundles this component's source. In its CommonJS build, the gesture callbacks are not worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
