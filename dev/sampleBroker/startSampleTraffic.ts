@@ -1,3 +1,4 @@
+import { startEncodedTraffic } from './encodedTraffic';
 import { startHomeActivity } from './homeActivity';
 import { startPlainTraffic } from './plainTraffic';
 import type { RunningBroker } from './startBroker';
@@ -11,6 +12,7 @@ export async function startSampleTraffic(broker: RunningBroker): Promise<() => v
     () => home.stop(),
     startHomeActivity(home),
     startPlainTraffic(broker),
+    startEncodedTraffic(broker),
     startSystemTopics(broker),
   ];
   return () => stopFunctions.forEach((stop) => stop());

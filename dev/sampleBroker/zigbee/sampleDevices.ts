@@ -183,3 +183,12 @@ export const JOINING_DEVICE: SampleDevice = {
   isBatteryPowered: true,
   state: { action: 'single', battery: 100, voltage: 3042, linkquality: 190 },
 };
+
+/** Returns `deviceCount` numbered copies of the sample devices, for tests at scale. */
+export function createManyDevices(deviceCount: number): SampleDevice[] {
+  return Array.from({ length: deviceCount }, (_, index) => {
+    const device = SAMPLE_DEVICES[index % SAMPLE_DEVICES.length];
+    const ieeeAddress = `0x${index.toString(16).padStart(16, '0')}`;
+    return { ...device, name: `${device.name} ${index + 1}`, ieeeAddress };
+  });
+}

@@ -6,6 +6,7 @@ import { getString, isJsonObject, parseJsonValue } from './jsonPayload';
 import { createLatestMessageReader } from './latestMessage';
 
 const DEVICE_LIST_SUFFIX = '/bridge/devices';
+const NO_DEVICES: readonly ZigbeeDevice[] = [];
 
 export function getDeviceListTopic(baseTopic: string): string {
   return `${baseTopic}${DEVICE_LIST_SUFFIX}`;
@@ -92,5 +93,5 @@ export function readDeviceList(reader: TopicReader, baseTopic: string): DeviceLi
 /** Returns no devices when the list is missing or unreadable. */
 export function readDevices(reader: TopicReader, baseTopic: string): readonly ZigbeeDevice[] {
   const deviceList = readDeviceList(reader, baseTopic);
-  return deviceList?.status === 'ready' ? deviceList.devices : [];
+  return deviceList?.status === 'ready' ? deviceList.devices : NO_DEVICES;
 }

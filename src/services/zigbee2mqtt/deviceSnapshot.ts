@@ -8,6 +8,7 @@ import type {
   ZigbeeDevice,
 } from '../../types/zigbee2mqtt';
 import { readAvailability } from './availability';
+import { getControlModel, listMainValues } from './controlModel';
 import { getNumber, getObject, parseJsonObject } from './jsonPayload';
 import { createLatestMessageReader } from './latestMessage';
 
@@ -15,7 +16,7 @@ const LOW_BATTERY_PERCENT = 20;
 /** On Zigbee's link quality scale of 0 to 255. */
 const WEAK_LINK_QUALITY = 30;
 
-export const PROBLEMS_BY_SEVERITY: readonly DeviceProblem[] = [
+const PROBLEMS_BY_SEVERITY: readonly DeviceProblem[] = [
   'offline',
   'interviewFailed',
   'lowBattery',
@@ -77,4 +78,16 @@ export function listDevicesWithProblems(snapshots: readonly DeviceSnapshot[]): D
   return PROBLEMS_BY_SEVERITY.flatMap((problem) =>
     affectedSnapshots.filter(({ problems }) => problems[0] === problem),
   );
+}
+
+/** Returns the routers whose state is stale or unknown. Battery devices sleep and would not answer. */
+export function listRefreshableDevices(snapshots: readonly DeviceSnapshot[]): DeviceSnapshot[] {
+  return snapshots.filter(({ device, report, isStale, availability }) => {
+    const isListening = device.isRouter && !device.isDisabled && availability !== 'offline';
+    return (
+      isListening &&
+      (!report || isStale) &&
+      listMainValues(getControlModel(device.definition)).some(({ isGettable }) => isGettable)
+    );
+  });
 }

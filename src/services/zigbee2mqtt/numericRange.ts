@@ -4,19 +4,23 @@ import type { NumericControl } from '../../types/zigbee2mqtt';
 const MAX_SLIDER_STEP_COUNT = 1_000;
 const MAX_DECIMAL_COUNT = 9;
 
-export interface NumericRange {
+export interface SliderRange {
   min: number;
   max: number;
+  step: number;
 }
 
 /** Returns the limits of a control that suits a slider. */
-export function getSliderRange({ min, max, step }: NumericControl): NumericRange | undefined {
+export function getSliderRange({ min, max, step }: NumericControl): SliderRange | undefined {
   if (min === undefined || max === undefined) return undefined;
-  return (max - min) / step <= MAX_SLIDER_STEP_COUNT ? { min, max } : undefined;
+  return (max - min) / step <= MAX_SLIDER_STEP_COUNT ? { min, max, step } : undefined;
 }
 
 /** Returns the nearest allowed value, free of the floating-point error of a slider's arithmetic. */
-export function snapToStep({ min, max, step }: NumericControl, value: number): number {
+export function snapToStep(
+  { min, max, step }: Pick<NumericControl, 'min' | 'max' | 'step'>,
+  value: number,
+): number {
   const origin = min ?? 0;
   const snappedValue = origin + Math.round((value - origin) / step) * step;
   const clampedValue = Math.min(Math.max(snappedValue, min ?? -Infinity), max ?? Infinity);

@@ -1,0 +1,8 @@
+import type { DeviceReport } from '../../types/zigbee2mqtt';
+import { useClock } from '../ui/useClock';
+import { formatTimeAgo } from './deviceText';
+
+/** Returns the live age of `report`, such as "3 h ago", or "" without one. */
+export function useLastSeenText(report: DeviceReport | undefined): string {
+  return useClock((nowMs) => (report ? formatTimeAgo(report.lastSeenAt, nowMs) : ''), report !== undefined);
+}
