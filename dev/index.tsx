@@ -1,3 +1,4 @@
+import './preview/disablePerformanceTracks';
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../services/formatting';
+import { formatNumber } from '../../services/formatting';
 import { getCurrentRate, type TrafficSample } from '../../services/statistics/trafficRates';
 import { useAppStores } from '../app/useAppStore';
 import { useClock } from '../ui/useClock';
@@ -23,9 +23,13 @@ export function useTraffic(brokerId: string): Traffic {
   return readTraffic(useAppStores(), brokerId, nowSec);
 }
 
+export function formatRate(ratePerSec: number): string {
+  return formatNumber(ratePerSec < MIN_WHOLE_RATE ? ratePerSec : Math.round(ratePerSec));
+}
+
 export function formatMessageRate({ samples, nowSec }: Traffic): string {
   const rate = getCurrentRate(samples, 'messageCount', nowSec);
-  return `${formatCount(rate < MIN_WHOLE_RATE ? rate : Math.round(rate), 'message')}/s`;
+  return `${formatRate(rate)} ${rate === 1 ? 'message' : 'messages'}/s`;
 }
 
 /** Returns text such as "42 messages/s", and renders again only when it changes. */
