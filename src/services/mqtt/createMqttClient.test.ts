@@ -11,6 +11,7 @@ afterEach(() => jest.clearAllTimers());
 describe('connect', () => {
   test('sends the settings in CONNECT', async () => {
     const { socket } = await createScriptedClient().startConnect({
+      clientId: 'test-client',
       username: 'jürgen',
       password: 'pässword',
       keepAliveSec: 15,
