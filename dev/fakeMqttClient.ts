@@ -59,6 +59,7 @@ export class FakeBroker {
   failCertificateValidation(peerCertificates: Uint8Array[] = []): void {
     this.connectFailure = new SocketError('certificateUntrusted', 'The chain is not trusted', {
       peerCertificates,
+      tcpConnectMs: ROUND_TRIP_MS,
     });
   }
 
@@ -95,6 +96,7 @@ export class FakeMqttClient implements MqttClient {
       this.setState('disconnected');
       throw connectFailure;
     }
+    options.transport.onSocketOpen?.({ tcpConnectMs: ROUND_TRIP_MS, peerCertificates: [] });
     options.transport.onTransportOpen?.();
     this.setState('connected');
     return { isSessionPresent, serverLimits };

@@ -126,3 +126,34 @@ test('a publish to a deleted broker rejects', async () => {
 
   expect(await catchFailure(publish(true))).toMatchObject({ code: 'notConnected' });
 });
+
+describe('a separate client', () => {
+  test("takes over neither the broker's client ID nor its session or last will", async () => {
+    const will = { topic: 'status', payload: 'offline', qos: 0, retain: false } as const;
+    const { broker, brokerId, getActions, getBroker } = await createFakeConnection({
+      cleanStart: false,
+      will,
+    });
+
+    await getActions().withSeparateClient(brokerId, async () => undefined);
+
+    expect(broker.connectRequests).toMatchObject([{ cleanStart: true, will: undefined }]);
+    expect(broker.connectRequests[0].clientId).not.toBe(getBroker().clientId);
+  });
+
+  test('adds nothing to the topic tree', async () => {
+    const { broker, brokerId, getActions, getReader } = await createFakeConnection();
+
+    await getActions().withSeparateClient(brokerId, async () => broker.deliverMessage('a', 'text'));
+
+    expect(getReader().topicCount).toBe(0);
+  });
+
+  test('is closed when its task fails', async () => {
+    const { broker, brokerId, getActions } = await createFakeConnection();
+
+    await catchFailure(getActions().withSeparateClient(brokerId, () => Promise.reject(new Error('failed'))));
+
+    expect([broker.connectRequests.length, broker.connectedClients]).toEqual([1, []]);
+  });
+});

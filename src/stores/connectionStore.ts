@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createClientId } from '../services/identifiers';
 import { getRequiredUpdate } from '../services/mqtt/brokerChanges';
 import { BrokerConnection, createNoNetworkError } from '../services/mqtt/BrokerConnection';
 import { buildConnectOptions } from '../services/mqtt/buildConnectOptions';
@@ -7,7 +8,7 @@ import { MqttError } from '../services/mqtt/MqttError';
 import type { Broker } from '../types/broker';
 import type { ConnectionState } from '../types/connection';
 import type { AppDependencies } from '../types/dependencies';
-import type { ConnectOptions, MqttClient, OutgoingMessage, PublishResult } from '../types/mqtt';
+import type { ConnectOptions, MqttClient, OutgoingMessage, PublishResult, ServerLimits } from '../types/mqtt';
 import type { BrokerState } from './brokerStore';
 import type { CertificateState } from './certificateStore';
 import type { TopicState } from './topicStore';
@@ -31,6 +32,14 @@ export interface ConnectionStoreState {
     brokerId: string,
     task: (client: MqttClient) => Promise<Result>,
     options: TaskOptions,
+  ): Promise<Result>;
+  /**
+   * Runs `task` on a second connection with a new client ID, a clean session and no last will, then
+   * closes it. Its messages do not reach the topic tree, and it does not appear in `connections`.
+   */
+  withSeparateClient<Result>(
+    brokerId: string,
+    task: (client: MqttClient, serverLimits: ServerLimits) => Promise<Result>,
   ): Promise<Result>;
   publish(brokerId: string, message: OutgoingMessage, options: TaskOptions): Promise<PublishResult>;
   /** Adds a QoS 0 subscription that is not stored, and returns the function that removes it. */
@@ -155,6 +164,23 @@ export function createConnectionStore({
         const connection = getOrCreateConnection(getBroker(brokerId).id);
         if (keepConnected) connection.connect({ isRestoring: false });
         return connection.runTask(task);
+      },
+
+      async withSeparateClient(brokerId, task) {
+        const options = await loadConnectOptions(brokerId);
+        const client = dependencies.createMqttClient(dependencies.openSocket);
+        try {
+          const { serverLimits } = await client.connect({
+            ...options,
+            clientId: createClientId(),
+            cleanStart: true,
+            sessionExpirySec: undefined,
+            will: undefined,
+          });
+          return await task(client, serverLimits);
+        } finally {
+          await client.disconnect();
+        }
       },
 
       publish: (brokerId, { topic, payload, qos, retain, properties }, options) =>

@@ -98,6 +98,7 @@ export type MqttErrorCode =
   | 'packetTooLarge'
   | 'qosNotSupported'
   | 'retainNotSupported'
+  | 'subscribeRefused'
   | 'publishRefused'
   | 'deliveryUnknown'
   | 'unencodablePacket'

@@ -69,7 +69,7 @@ export interface TransportOptions extends SocketOptions {
   /** When set, the stream is WebSocket-framed after an upgrade request for this path. */
   webSocketPath?: string;
   /** Called once the server's certificate is accepted, before any WebSocket upgrade. */
-  onSocketOpen?: (socket: ByteSocket) => void;
+  onSocketOpen?: (socket: Pick<ByteSocket, 'peerCertificates' | 'tcpConnectMs'>) => void;
   /** Called once the stream can carry MQTT packets. */
   onTransportOpen?: () => void;
 }

@@ -22,23 +22,30 @@ function encodePublish(topic: string, payload: string) {
   return generate({ cmd: 'publish', topic, payload, qos: 0, retain: false, dup: false });
 }
 
-test.each(['tcp', 'ws'] as const)('reads a broker that sends one byte at a time over %s', async (transport) => {
-  const broker = closeAfterTest(await startBroker());
-  const relay = await startRelay(broker.ports[transport], async (chunk, clientSocket) => {
-    for (const byte of chunk) {
-      clientSocket.write(Uint8Array.of(byte));
-      await waitForMs(1);
-    }
-  });
-  const { client, getTexts } = await connectTestClient({ port: closeAfterTest(relay).port, transport, mqttVersion });
-  const texts = ['', 'Grüße', 'x'.repeat(300)];
-  await client.subscribe('#', 2);
+test.each(['tcp', 'ws'] as const)(
+  'reads a broker that sends one byte at a time over %s',
+  async (transport) => {
+    const broker = closeAfterTest(await startBroker());
+    const relay = await startRelay(broker.ports[transport], async (chunk, clientSocket) => {
+      for (const byte of chunk) {
+        clientSocket.write(Uint8Array.of(byte));
+        await waitForMs(1);
+      }
+    });
+    const { client, getTexts } = await connectTestClient({
+      port: closeAfterTest(relay).port,
+      transport,
+      mqttVersion,
+    });
+    const texts = ['', 'Grüße', 'x'.repeat(300)];
+    await client.subscribe('#', 2);
 
-  for (const text of texts) await client.publish('a', Buffer.from(text), 2, false);
-  await waitUntil(() => getTexts().length === texts.length);
+    for (const text of texts) await client.publish('a', Buffer.from(text), 2, false);
+    await waitUntil(() => getTexts().length === texts.length);
 
-  expect(getTexts()).toEqual(texts);
-});
+    expect(getTexts()).toEqual(texts);
+  },
+);
 
 test('names the filter over which the broker closes the socket', async () => {
   const broker = await startRawBroker((socket) => socket.once('data', () => socket.destroy()));

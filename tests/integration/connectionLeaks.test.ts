@@ -53,7 +53,9 @@ test('200 rounds of connect, edit, disconnect and delete, in any state, leave no
     actions.connect(saved.id);
     await waitRandomly();
     const edit = random.pickItem([...targets, { subscriptions: [{ filter: 'a', qos: 1 as const }] }]);
-    await app.stores.brokerStore.getState().saveBroker({ brokerId: saved.id, settings: { ...saved, ...edit } });
+    await app.stores.brokerStore
+      .getState()
+      .saveBroker({ brokerId: saved.id, settings: { ...saved, ...edit } });
     await waitRandomly();
     if (random.nextFloat() < 0.5) void actions.disconnect(saved.id);
     statusesAtDeletion.add(app.stores.connectionStore.getState().connections[saved.id]?.status);

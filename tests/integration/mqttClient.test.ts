@@ -16,7 +16,11 @@ async function startAedes(options?: Parameters<typeof startBroker>[0]) {
 describe.each(['tcp', 'ws'] as const)('over %s', (transport) => {
   test.each([0, 1, 2] as const)('a message makes the round trip at QoS %i', async (qos) => {
     const { broker, settings } = await startAedes();
-    const { client, messages } = await connectTestClient({ ...settings, transport, port: broker.ports[transport] });
+    const { client, messages } = await connectTestClient({
+      ...settings,
+      transport,
+      port: broker.ports[transport],
+    });
     const payload = Uint8Array.of(0x00, 0xff, 0x10);
     await client.subscribe('Küche/+', qos);
 

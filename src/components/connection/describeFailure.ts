@@ -147,6 +147,10 @@ const DESCRIPTIONS: Record<ConnectionFailure['code'], Describe> = {
     'Retain not offered',
     'The broker does not keep retained messages. Turn Retain off.',
   ],
+  subscribeRefused: ({ filter, reasonCode }) => [
+    'Subscription refused',
+    `The broker refused ${filter}. ${describeReasonCode(reasonCode)}.`,
+  ],
   publishRefused: ({ reasonCode }) => ['Message refused', `${describeReasonCode(reasonCode)}.`],
   deliveryUnknown: () => [
     'Delivery unknown',
