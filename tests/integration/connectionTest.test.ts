@@ -142,3 +142,18 @@ test('sends the login once, and in no probe', async () => {
   expect(requests.length).toBeGreaterThan(1);
   expect(requests.filter((request) => request.includes(LOGIN.password))).toEqual([requests[0]]);
 });
+
+test('names the cause when the broker disconnects right after the sign-in', async () => {
+  const connack = [0x20, 3, 0, 0, 0];
+  const quotaExceededDisconnect = [0xe0, 1, 0x97];
+  const server = await listenOnLoopback(
+    net.createServer((socket) =>
+      socket.once('data', () => socket.write(Buffer.from([...connack, ...quotaExceededDisconnect]))),
+    ),
+  );
+
+  const report = await testConnection({ port: server.port });
+  await server.close();
+
+  expect(summarizeSteps(report)).toContain('subscribe failed: disconnectedByServer');
+});

@@ -182,6 +182,16 @@ describe('a stored broker with a password', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('asks before a fix from the connection test is discarded', async () => {
+    app.fakeBroker.refuseConnect(1);
+    await openEditor();
+    for (const name of ['Test connection', 'Use MQTT 3.1.1', 'Close', 'Cancel']) {
+      await pressControl('button', name);
+    }
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('changes nothing but the edited field', async () => {
     await openEditor();
     await enterText('Name', 'Workshop');

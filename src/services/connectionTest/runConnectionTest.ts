@@ -2,7 +2,7 @@ import type { BrokerSettings } from '../../types/broker';
 import type { ParsedCertificate } from '../../types/certificates';
 import type { TestReport } from '../../types/connectionTest';
 import type { AppDependencies } from '../../types/dependencies';
-import type { ConnectOptions } from '../../types/mqtt';
+import type { ConnectionFailure, ConnectOptions } from '../../types/mqtt';
 import type { TlsOptions } from '../../types/transport';
 import { parseCertificate } from '../certificates/parseCertificate';
 import { createClientId } from '../identifiers';
@@ -55,6 +55,7 @@ export async function runConnectionTest(options: ConnectionTestOptions): Promise
     fixes: [],
   };
   let tls: TlsOptions | undefined;
+  let connectionLoss: ConnectionFailure | undefined;
 
   function updateReport(changes: Partial<TestReport>): void {
     report = { ...report, ...changes };
@@ -107,6 +108,7 @@ export async function runConnectionTest(options: ConnectionTestOptions): Promise
     }
   }
 
+  client.on('error', (failure) => (connectionLoss = failure));
   signal.addEventListener('abort', () => void client.disconnect());
   updateReport({ steps: recorder.steps });
   try {
@@ -114,7 +116,8 @@ export async function runConnectionTest(options: ConnectionTestOptions): Promise
     await signIn();
     await subscribeToFilters();
   } catch (error) {
-    const failure = toConnectionFailure(error);
+    // After a loss between two steps, the next step knows only that it is not connected.
+    const failure = connectionLoss ?? toConnectionFailure(error);
     recorder.fail(failure);
     updateReport({
       serverCertificate: report.serverCertificate ?? parseServerCertificate(failure.peerCertificates),
