@@ -7,7 +7,7 @@ import { DecodeError, toDecodeFailure } from './DecodeError';
 import type { DecodeResult, DecoderId } from './decoderTypes';
 import { decompressGzip } from './gzip';
 import { decodeImage } from './image';
-import { MAX_DECOMPRESSED_BYTE_COUNT, MAX_STRUCTURED_BYTE_COUNT } from './limits';
+import { MAX_DECOMPRESSED_BYTE_COUNT, MAX_STRUCTURED_BYTE_COUNT, MAX_TRIAL_BYTE_COUNT } from './limits';
 import { decodeMessagePack } from './messagePack';
 import { decodeProtobuf } from './protobuf';
 import { findSignatureFormat } from './signatures';
@@ -65,7 +65,7 @@ export function getOfferedDecoderIds(message: MqttMessage): DecoderId[] {
     return [defaultDecoderId];
   }
   const { payload } = message;
-  if (payload.length > MAX_STRUCTURED_BYTE_COUNT || decodeTextPayload(payload) !== undefined) {
+  if (payload.length > MAX_TRIAL_BYTE_COUNT || decodeTextPayload(payload) !== undefined) {
     return [];
   }
   const decoderIds = Object.keys(STRUCTURED_DECODERS) as StructuredDecoderId[];
