@@ -50,6 +50,7 @@ export interface MessageDatabase {
   /** Writes `batch` in one transaction. */
   writeBatch(brokerId: string, batch: TopicChangeBatch): Promise<void>;
   deleteBroker(brokerId: string): Promise<void>;
+  getByteCount(): Promise<number>;
   close(): Promise<void>;
 }
 
@@ -141,6 +142,14 @@ export async function openMessageDatabase(
 
     async deleteBroker(brokerId) {
       await database.runAsync('DELETE FROM last_message WHERE broker_id = ?', [brokerId]);
+    },
+
+    async getByteCount() {
+      const [{ byte_count: byteCount }] = await database.getAllAsync<{ byte_count: number }>(
+        'SELECT page_count * page_size AS byte_count FROM pragma_page_count(), pragma_page_size()',
+        [],
+      );
+      return byteCount;
     },
 
     close: () => database.closeAsync(),

@@ -129,6 +129,17 @@ describe('after a restart', () => {
   });
 });
 
+test('clearing all messages frees their disk space', async () => {
+  const { actions, receiveMessage, getReader } = await launchApp();
+  receiveMessage({ payload: new Uint8Array(1_000_000) });
+  expect(await actions.measureStorage()).toBeGreaterThan(1_000_000);
+
+  await actions.clearAllMessages();
+
+  expect(await actions.measureStorage()).toBeLessThan(20_000);
+  expect(getReader().topicCount).toBe(0);
+});
+
 describe('storage faults', () => {
   async function receiveOnFullDisk() {
     const app = await launchApp(['saved']);

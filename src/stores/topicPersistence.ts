@@ -25,8 +25,12 @@ export interface TopicPersistence {
   scheduleSave(): void;
   /** Saves everything that is unsaved now, without timers, which stop in the background. */
   flushChanges(): Promise<void>;
-  /** The only method that rejects, so that the broker stays listed and its deletion can be repeated. */
+  /** Rejects on failure, so that the broker stays listed and its deletion can be repeated. */
   deleteBroker(brokerId: string): Promise<void>;
+  /** Resolves with the database's size in bytes, or 0 while it is unavailable. */
+  getByteCount(): Promise<number>;
+  /** Replaces the file, since deleting rows does not shrink it. Rejects on failure. */
+  resetDatabase(): Promise<void>;
   dispose(): void;
 }
 
@@ -42,7 +46,7 @@ export function createTopicPersistence({
   treesByBrokerId,
 }: TopicPersistenceContext): TopicPersistence {
   let database: MessageDatabase | undefined;
-  let previousTask = Promise.resolve();
+  let previousTask: Promise<unknown> = Promise.resolve();
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   let hasWriteFailed = false;
   let isDisposed = false;
@@ -51,7 +55,7 @@ export function createTopicPersistence({
     noticeStore.getState().addNotice({ kind, subject: 'messages', startOver });
   }
 
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = previousTask.then(task);
     previousTask = result.catch(() => undefined);
     return result;
@@ -65,6 +69,7 @@ export function createTopicPersistence({
 
   /** Replaces the file with an empty one, to be filled from the trees in memory. */
   async function recreateDatabase(): Promise<void> {
+    hasWriteFailed = false;
     await closeDatabase();
     await dependencies.deleteDatabase(MESSAGE_DATABASE_NAME);
     database = await openMessageDatabase(dependencies);
@@ -75,7 +80,6 @@ export function createTopicPersistence({
   }
 
   async function discardDamagedDatabase(): Promise<void> {
-    hasWriteFailed = false;
     addNotice('discarded');
     await recreateDatabase().catch(() => addNotice('writeFailed'));
   }
@@ -153,6 +157,10 @@ export function createTopicPersistence({
       await enqueueWrite((openDatabase) => openDatabase.deleteBroker(brokerId));
       if (hasWriteFailed) throw new Error(`cannot delete the stored messages of brokerId "${brokerId}"`);
     },
+
+    getByteCount: () => enqueueTask(async () => (await database?.getByteCount()) ?? 0),
+
+    resetDatabase: () => enqueueTask(recreateDatabase),
 
     dispose() {
       isDisposed = true;

@@ -26,6 +26,10 @@ export interface TopicState {
   /** Removes a topic or a branch from this device. The broker is not told. */
   clearMessages(brokerId: string, path: BranchPath, options: { includeDescendants: boolean }): void;
   clearTopics(brokerId: string, topics: readonly string[]): void;
+  /** Removes every broker's topics and frees their disk space. */
+  clearAllMessages(): Promise<void>;
+  /** Resolves with the bytes that the last messages take on disk. */
+  measureStorage(): Promise<number>;
   pause(brokerId: string): void;
   resume(brokerId: string): void;
   /** Writes every unsaved topic now. Never rejects. */
@@ -142,6 +146,18 @@ export function createTopicStore({
 
       clearTopics: (brokerId, topics) =>
         removeFromTrees(brokerId, (tree) => topics.forEach((topic) => tree.removeTopic(topic))),
+
+      clearAllMessages() {
+        treesByBrokerId.forEach((_tree, brokerId) =>
+          removeFromTrees(brokerId, (tree) => tree.removeBranch(null)),
+        );
+        return persistence.resetDatabase();
+      },
+
+      async measureStorage() {
+        await persistence.flushChanges();
+        return persistence.getByteCount();
+      },
 
       pause(brokerId) {
         if (snapshotsByBrokerId.has(brokerId)) return;

@@ -4,15 +4,28 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Broker } from '../../types/broker';
 import type { BranchPath } from '../../types/topics';
-import { getPublishHref, getSearchHref } from '../navigation/routes';
+import { DevicesTab } from '../devices/DevicesTab';
+import { useHasZigbeeBridge } from '../devices/useHasZigbeeBridge';
+import { LiveTab } from '../live/LiveTab';
+import { type BrokerTab, getPublishHref, getSearchHref } from '../navigation/routes';
+import { StatsTab } from '../stats/StatsTab';
+import { SPACING } from '../theme/tokens';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { SearchButton } from '../ui/SearchButton';
+import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
 import { BrokerBanners } from './BrokerBanners';
 import { BrokerHeader } from './BrokerHeader';
 import { TopicsTab } from './TopicsTab';
 import { useHasTopics } from './useTopicReader';
 import { useTreeNavigation } from './useTreeNavigation';
+
+const TABS: SegmentOption<BrokerTab>[] = [
+  { value: 'topics', label: 'Topics' },
+  { value: 'live', label: 'Live' },
+  { value: 'devices', label: 'Devices' },
+  { value: 'stats', label: 'Stats' },
+];
 
 interface BrokerPaneProps {
   broker: Broker;
@@ -21,23 +34,40 @@ interface BrokerPaneProps {
   selectedTopic: string | undefined;
 }
 
-export function BrokerPane({ broker, path, selectedTopic }: BrokerPaneProps): ReactNode {
+export function BrokerPane({ broker, path, tab, selectedTopic }: BrokerPaneProps): ReactNode {
   const { openBranch, openAncestor, openMessage } = useTreeNavigation(broker.id);
   const hasTopics = useHasTopics(broker.id);
+  const hasZigbeeBridge = useHasZigbeeBridge(broker.id);
+  const tabs = TABS.filter(({ value }) => value !== 'devices' || hasZigbeeBridge);
+  const activeTab = tabs.find(({ value }) => value === tab)?.value ?? 'topics';
 
   return (
     <View style={styles.pane}>
       <BrokerHeader broker={broker} path={path} />
-      <BrokerBanners broker={broker} showsConnection={hasTopics || path !== null} />
-      <View style={styles.pane}>
-        <TopicsTab
-          broker={broker}
-          path={path}
-          selectedTopic={selectedTopic}
-          onOpenBranch={openBranch}
-          onOpenTopic={openMessage}
-          onOpenAncestor={openAncestor}
+      <View style={styles.tabs}>
+        <SegmentedControl
+          kind="tabs"
+          label="Broker views"
+          options={tabs}
+          value={activeTab}
+          onChange={(selectedTab) => router.setParams({ tab: selectedTab })}
         />
+      </View>
+      <BrokerBanners broker={broker} showsConnection={hasTopics || path !== null || activeTab !== 'topics'} />
+      <View style={styles.pane}>
+        {activeTab === 'topics' && (
+          <TopicsTab
+            broker={broker}
+            path={path}
+            selectedTopic={selectedTopic}
+            onOpenBranch={openBranch}
+            onOpenTopic={openMessage}
+            onOpenAncestor={openAncestor}
+          />
+        )}
+        {activeTab === 'live' && <LiveTab brokerId={broker.id} path={path} onOpenMessage={openMessage} />}
+        {activeTab === 'devices' && <DevicesTab brokerId={broker.id} />}
+        {activeTab === 'stats' && <StatsTab brokerId={broker.id} onOpenMessage={openMessage} />}
       </View>
       <BottomBar>
         <SearchButton onPress={() => router.push(getSearchHref(broker.id))} />
@@ -56,4 +86,4 @@ export function BrokerPane({ broker, path, selectedTopic }: BrokerPaneProps): Re
   );
 }
 
-const styles = StyleSheet.create({ pane: { flex: 1 } });
+const styles = StyleSheet.create({ pane: { flex: 1 }, tabs: { paddingHorizontal: SPACING.lg } });

@@ -8,7 +8,7 @@ import { useConnectionState } from '../connection/useConnectionState';
 import type { MenuItem } from '../dialogs/MenuContent';
 import { useDialogs } from '../dialogs/useDialogs';
 import { useExportActions } from '../export/useExportActions';
-import { getBrokerEditorHref } from '../navigation/routes';
+import { getBrokerEditorHref, getRetainedHref } from '../navigation/routes';
 import { useOpenSidebar } from '../navigation/useOpenSidebar';
 import { useCopy } from '../ui/useCopy';
 import { useClearMessages } from './useClearMessages';
@@ -59,6 +59,13 @@ export function useBrokerMenu(broker: Broker, path: BranchPath): () => void {
     if (!hasMessages) return [];
     return [
       ...getHistoryActions(reader, path, { includeDescendants: true }),
+      {
+        label: 'Clear retained messages',
+        detail: 'From the broker',
+        icon: 'cloud-offline-outline',
+        isDestructive: true,
+        onPress: () => router.push(getRetainedHref(broker.id, path)),
+      },
       {
         label: 'Clear messages',
         detail: 'From this device only',
