@@ -23,6 +23,7 @@ test.each([
   ['3', undefined],
   ['', undefined],
   ['0x1', undefined],
+  ['01', undefined],
 ])('parses the typed number %j as %s', (text, expectedValue) => {
   expect(parseNumericInput(CALIBRATION, text)).toBe(expectedValue);
 });

@@ -30,7 +30,8 @@ export function snapToStep(
 /** Parses a typed number, which may have a decimal comma. Returns `undefined` if it is invalid or out of range. */
 export function parseNumericInput({ min, max }: NumericControl, text: string): number | undefined {
   const normalizedText = text.trim().replace(',', '.');
-  if (!/^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)) return undefined;
+  // A leading zero would be lost, and a lock's PIN is a numeric expose.
+  if (!/^[-+]?(?!0\d)(\d+\.?\d*|\.\d+)$/.test(normalizedText)) return undefined;
   const value = Number(normalizedText);
   return value >= (min ?? -Infinity) && value <= (max ?? Infinity) ? value : undefined;
 }

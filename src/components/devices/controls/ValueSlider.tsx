@@ -7,6 +7,7 @@ import { type SliderRange, snapToStep } from '../../../services/zigbee2mqtt/nume
 import { useColors } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
+import { UNKNOWN_VALUE_TEXT } from '../formatValue';
 
 /** A screen reader's swipe crosses the range in at most this many steps. */
 const MAX_SWIPE_COUNT = 10;
@@ -57,11 +58,16 @@ export function ValueSlider({
   const [draggedValue, setDraggedValue] = useState<number>();
   const { min, max, step } = range;
   const shownValue = draggedValue ?? value;
-  const valueText = shownValue === undefined ? 'Unknown' : formatValue(shownValue);
+  const valueText = shownValue === undefined ? UNKNOWN_VALUE_TEXT : formatValue(shownValue);
   const stepCount = Math.ceil((max - min) / step);
   // The native slider counts whole steps, since it holds single-precision numbers.
   const stepIndex = Math.round((snapToStep(range, shownValue ?? min) - min) / step);
   const getStepValue = (index: number): number => snapToStep(range, min + index * step);
+
+  /** A change event outside a drag has no release after it, and is ignored. */
+  function followDrag(index: number): void {
+    setDraggedValue((previousValue) => (previousValue === undefined ? undefined : getStepValue(index)));
+  }
 
   function commitStep(index: number): void {
     setDraggedValue(undefined);
@@ -102,7 +108,8 @@ export function ValueSlider({
           thumbTintColor={
             shownValue === undefined ? colors.toggleTrack : gradient ? colors.text : colors.accent
           }
-          onValueChange={(index) => setDraggedValue(getStepValue(index))}
+          onSlidingStart={(index) => setDraggedValue(getStepValue(index))}
+          onValueChange={followDrag}
           onSlidingComplete={commitStep}
           style={styles.slider}
         />
