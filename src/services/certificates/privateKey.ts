@@ -1,4 +1,4 @@
-import { p256, p384, p521 } from '@noble/curves/nist';
+import type * as NistCurves from '@noble/curves/nist';
 
 import type { Asn1Node } from './asn1';
 import {
@@ -29,15 +29,21 @@ export interface PrivateKey {
 }
 
 /** The curves that both phones offer for TLS client authentication. */
-const CURVES: Record<string, typeof p256 | undefined> = {
-  [OIDS.secp256r1]: p256,
-  [OIDS.secp384r1]: p384,
-  [OIDS.secp521r1]: p521,
+const CURVE_NAMES: Record<string, 'p256' | 'p384' | 'p521' | undefined> = {
+  [OIDS.secp256r1]: 'p256',
+  [OIDS.secp384r1]: 'p384',
+  [OIDS.secp521r1]: 'p521',
 };
 
 // RFC 5915, section 3
 const EC_PARAMETERS_TAG = 0;
 const EC_PUBLIC_KEY_TAG = 1;
+
+/** Setting up the curves takes tens of milliseconds on Hermes, which an import would add to every launch. */
+function loadCurves(): typeof NistCurves {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@noble/curves/nist');
+}
 
 function createPrivateKeyInfo(algorithm: Asn1Node, key: Asn1Node): Asn1Node {
   return createSequence(createInteger(0), algorithm, createOctetString(encodeDer(key)));
@@ -53,10 +59,11 @@ function readRsaKey(rsaPrivateKey: Asn1Node): PrivateKey {
 
 /** The public point is optional in a file and Java omits it, so it is always computed. */
 function readEcKey(ecPrivateKey: Asn1Node, parameters: Asn1Node | undefined): PrivateKey {
-  const curve = parameters?.type === forge.asn1.Type.OID ? CURVES[getOid(parameters)] : undefined;
-  if (!parameters || !curve) {
+  const curveName = parameters?.type === forge.asn1.Type.OID ? CURVE_NAMES[getOid(parameters)] : undefined;
+  if (!parameters || !curveName) {
     throw new CertificateError('unsupportedKey', 'the EC key does not name P-256, P-384 or P-521');
   }
+  const curve = loadCurves()[curveName];
   const [version, scalar] = getChildren(ecPrivateKey);
   // A copy of the base point skips the precomputed table, which costs more than one multiplication.
   const basePoint = curve.Point.fromAffine(curve.Point.BASE.toAffine());
