@@ -79,3 +79,23 @@ test('the end of a 10 MB binary payload can be reached', async ({ page, openPayl
 
   await expect(getPayloadContent(page).getByText('FE', { exact: true })).toBeInViewport();
 });
+
+test('the History tab keeps the newest message in view', async ({ page, broker, openPayload }) => {
+  await openPayload('reading 0');
+  await page.getByRole('tab', { name: 'History' }).click();
+
+  for (let index = 1; index <= 30; index += 1) {
+    await broker.publish('frame', `reading ${index}`);
+    await expect(page.getByText(`Latest of ${index + 1}`)).toBeVisible();
+  }
+
+  await expect(page.getByRole('button', { name: /reading 30/ })).toBeInViewport();
+});
+
+test('"Publish to this topic" opens Publish with the topic', async ({ page, openPayload }) => {
+  await openPayload('ON');
+
+  await page.getByRole('button', { name: 'Publish to this topic' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Topic' })).toHaveValue('frame');
+});

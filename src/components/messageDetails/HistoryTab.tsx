@@ -10,7 +10,7 @@ import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
-import { formatReceivedTime } from './formatReceivedTime';
+import { formatShortReceivedTime } from './formatReceivedTime';
 
 interface HistoryRowProps {
   message: Message;
@@ -29,7 +29,7 @@ const HistoryRow = memo(function HistoryRow({ message, isSelected, onOpen }: His
     >
       <View style={styles.heading}>
         <AppText variant="label" isTabular>
-          {formatReceivedTime(message.receivedAt)}
+          {formatShortReceivedTime(message.receivedAt)}
         </AppText>
         {message.retain && <Badge label="Retained" />}
         <AppText variant="secondary" isTabular style={styles.facts}>

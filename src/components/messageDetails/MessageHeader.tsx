@@ -23,7 +23,7 @@ interface MessageHeaderProps {
 }
 
 function describeDelivery({ qos, retain, size }: Message): string[] {
-  return [`QoS ${qos}`, retain ? 'Retained' : '', formatByteCount(size)];
+  return [retain ? 'Retained' : '', `QoS ${qos}`, formatByteCount(size)];
 }
 
 /** The subtitle gives the message's age, and the connection's state while no new message can arrive. */
@@ -38,11 +38,11 @@ export function MessageHeader({
   const connectionState = useConnectionState(broker.id);
   const statusLabel = useStatusLabel(connectionState);
   const age = useAge(message?.receivedAt);
+  const ageText = age === '' || age === 'now' ? age : `${age} ago`;
   const isConnected = connectionState.status === 'connected';
   const subtitleParts = [
     isConnected ? '' : statusLabel.label,
-    ...(message && showsDelivery ? describeDelivery(message) : [broker.name]),
-    age === '' || age === 'now' ? age : `${age} ago`,
+    ...(message && showsDelivery ? [ageText, ...describeDelivery(message)] : [broker.name, ageText]),
   ];
 
   return (

@@ -63,6 +63,6 @@ export function PayloadToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
-  chips: { gap: SPACING.sm, paddingLeft: SPACING.md },
-  group: { flexDirection: 'row', gap: SPACING.xs },
+  chips: { gap: SPACING.sm, paddingLeft: 10 },
+  group: { flexDirection: 'row', gap: 2 },
 });

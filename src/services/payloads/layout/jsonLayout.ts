@@ -35,10 +35,10 @@ function findJsonRowEnd(
   if (end === lineEnd || start >= line.valueStart || end <= line.valueStart) {
     return end;
   }
-  // A value that fits on a row of its own is not split.
-  return findJsonRowEnd(text, line, line.valueStart, lineEnd, columnCount) === lineEnd
-    ? line.valueStart
-    : end;
+  // The start of the value is a better break than the middle of a short value or of a word.
+  const valueFitsNextRow = findJsonRowEnd(text, line, line.valueStart, lineEnd, columnCount) === lineEnd;
+  const splitsWord = text[end - 1] !== ' ' && line.valueStart - start > rowColumnCount / 2;
+  return valueFitsNextRow || splitsWord ? line.valueStart : end;
 }
 
 function exceedsDepthLimit(text: string, line: JsonLine): boolean {
