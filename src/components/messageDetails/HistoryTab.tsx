@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { formatByteCount } from '../../services/formatting';
@@ -51,6 +51,7 @@ interface HistoryTabProps {
 /** The topic's stored messages, newest first. The list holds still once it is scrolled. */
 export function HistoryTab({ history, selectedMessage, onOpen }: HistoryTabProps): ReactNode {
   const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
   const messages = useMemo(() => [...history].reverse(), [history]);
   return (
     <View style={styles.list}>
@@ -58,7 +59,8 @@ export function HistoryTab({ history, selectedMessage, onOpen }: HistoryTabProps
         data={messages}
         extraData={selectedMessage}
         keyExtractor={(message) => String(message.id)}
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: SPACING.xl }}
+        maintainVisibleContentPosition={{ disabled: !isScrolled }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.sm)}
         renderItem={({ item }) => (
           <HistoryRow message={item} isSelected={item === selectedMessage} onOpen={onOpen} />
         )}
