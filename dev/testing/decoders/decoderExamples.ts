@@ -104,6 +104,7 @@ const EXAMPLES_BY_DECODER = {
     ['two members', Buffer.concat([gzipSync('first '), gzipSync('second')]), 'first second'],
     ['half of a member', gzipSync(GZIP_TEXT).subarray(0, 2_000), 'failure truncated'],
     ['a member without its trailer', gzipSync(GZIP_TEXT).subarray(0, -8), 'failure truncated'],
+    ['a changed byte', gzipSync('stored', { level: 0 }).fill('S', 15, 16), 'failure invalid'],
     ['a bomb', GZIP_BOMB, 'failure outputTooLarge'],
     [
       'a bomb that declares a small size',

@@ -19,7 +19,7 @@ interface ChangeListProps {
 }
 
 function describeInterval({ receivedAt: previousTime }: Message, { receivedAt: time }: Message): string {
-  const intervalMs = Math.abs(time - previousTime);
+  const intervalMs = Math.max(Math.abs(time - previousTime), 1);
   return `${intervalMs < millisecondsInSecond ? `${intervalMs} ms` : formatDistanceStrict(time, previousTime)} earlier`;
 }
 
@@ -38,8 +38,8 @@ export function ChangeList({ message, previousMessage }: ChangeListProps): React
         title="No changes"
         message={
           isIdentical
-            ? `The payload is the same as ${interval}.`
-            : `The values are the same as ${interval}. Only their order or formatting differs.`
+            ? `The payload is the same as in the previous message, ${interval}.`
+            : `The values are the same as in the previous message, ${interval}. Only their order or formatting differs.`
         }
       />
     );
@@ -54,7 +54,7 @@ export function ChangeList({ message, previousMessage }: ChangeListProps): React
           <AppText role="heading" variant="label" isTabular>
             {`${hasMoreChanges ? 'First ' : ''}${formatCount(changes.length, 'change')}`}
           </AppText>
-          <AppText variant="secondary" isTabular>{`compared with ${interval}`}</AppText>
+          <AppText variant="secondary" isTabular>{`Previous message: ${interval}`}</AppText>
         </View>
       }
       renderItem={({ item, index }) => (

@@ -34,7 +34,7 @@ export function LineChart<Point extends ChartPoint>({
   points: livePoints,
   label,
   formatPoint,
-  height = 112,
+  height = 88,
   isStepped,
   includesZero,
 }: LineChartProps<Point>): ReactNode {

@@ -7,12 +7,13 @@ import type { ChartSeries, SeriesPoint } from '../../services/charts/chartSeries
 import { formatCount } from '../../services/formatting';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { ROW_MIN_HEIGHT, ROW_PADDING } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
 import { LineChart } from './LineChart';
 import { Sparkline } from './Sparkline';
 
-const SWITCH_CHART_HEIGHT = 64;
+const SWITCH_CHART_HEIGHT = 52;
 
 interface SeriesItemProps {
   series: ChartSeries;
@@ -42,16 +43,19 @@ export function ExpandedSeries({ series, onToggle }: SeriesItemProps): ReactNode
     <>
       <Touchable aria-expanded onPress={onToggle} style={styles.header}>
         <View style={styles.titleLine}>
-          <AppText variant="mono" color="jsonKey" numberOfLines={2} style={styles.title}>
+          <AppText variant="mono" color="jsonKey" numberOfLines={4} style={styles.title}>
             {label}
           </AppText>
           <AppText variant="secondary" isTabular numberOfLines={2} style={styles.title}>
             {describeRange(series)}
           </AppText>
         </View>
-        <AppText variant="subtitle" isTabular numberOfLines={2}>
-          {formatSeriesPoint(series, points[points.length - 1])}
-        </AppText>
+        <View style={styles.valueLine}>
+          <AppText variant="subtitle" isTabular numberOfLines={2} style={styles.stretched}>
+            {formatSeriesPoint(series, points[points.length - 1])}
+          </AppText>
+          <Icon name="chevron-up" size={16} />
+        </View>
       </Touchable>
       <View style={styles.chart}>
         <LineChart
@@ -73,7 +77,7 @@ export function CollapsedSeries({ series, onToggle }: SeriesItemProps): ReactNod
   const { points, isSwitch } = series;
   return (
     <Touchable aria-expanded={false} feedback="highlight" onPress={onToggle} style={styles.row}>
-      <AppText variant="mono" color="jsonKey" numberOfLines={2} style={styles.rowLabel}>
+      <AppText variant="mono" color="jsonKey" numberOfLines={2} style={styles.stretched}>
         {formatJsonPath(series.path)}
       </AppText>
       <Sparkline points={points} isStepped={isSwitch} includesZero={isSwitch} />
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   title: { flexShrink: 1 },
+  valueLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   chart: { paddingHorizontal: ROW_PADDING, paddingBottom: SPACING.md },
   row: {
     flexDirection: 'row',
@@ -103,6 +108,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_PADDING,
     paddingVertical: SPACING.xs,
   },
-  rowLabel: { flex: 1 },
+  stretched: { flex: 1 },
   rowValue: { minWidth: 56, maxWidth: '40%', textAlign: 'right' },
 });

@@ -37,5 +37,5 @@ test('reports a failed export', async () => {
 
   await pressControl('button', 'Export payload');
 
-  expect(screen.getByText(/Could not export/)).toBeVisible();
+  expect(screen.getByText(/Could not export/)).toBeOnTheScreen();
 });

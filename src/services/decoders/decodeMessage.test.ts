@@ -44,6 +44,22 @@ describe('decodeMessage', () => {
     },
   );
 
+  test('decompresses any sequence of gzip members', () => {
+    const contents = fc.array(fc.uint8Array({ maxLength: 1_500, size: 'max' }), {
+      minLength: 1,
+      maxLength: 4,
+    });
+    const property = fc.property(contents, (members) => {
+      const payload = Buffer.concat(members.map((member) => gzipSync(member)));
+
+      const { message } = decodeMessage(createMessage({ payload }), 'gzip');
+
+      return Buffer.concat(members).equals(message.payload);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 1_000 });
+  });
+
   test('keeps the identity and time of the message', () => {
     const message = createHexMessage('8101', { id: 7, receivedAt: 1_000 });
 
