@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 import { createNativeSocketOpener } from './createNativeSocketOpener';
 
 const OPTIONS = { host: 'localhost', port: 1883, timeoutMs: 10_000 };
@@ -45,6 +47,17 @@ test('times out when name resolution blocks the native side', async () => {
   await jest.runAllTimersAsync();
 
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+});
+
+test('writes a Buffer as a plain Uint8Array of the same bytes', async () => {
+  const write = jest.fn(async () => undefined);
+  const socket = await createNativeSocketOpener(createNativeModule({ write }))(OPTIONS);
+
+  await socket.writeChunk(Buffer.from([1, 2, 3, 4]).subarray(1, 3));
+
+  const [, chunk] = write.mock.calls[0];
+  expect(chunk.constructor.name).toBe('Uint8Array');
+  expect([...chunk]).toEqual([2, 3]);
 });
 
 test("reports Expo's own error codes as socketFailed", async () => {

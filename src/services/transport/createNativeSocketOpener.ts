@@ -22,6 +22,14 @@ function encodeBase64(bytes: Uint8Array): string {
   return Buffer.from(bytes).toString('base64');
 }
 
+/**
+ * Expo identifies a typed array by its constructor's name, and throws a C++ exception for a subclass
+ * such as `Buffer`. The result shares the memory of `bytes`.
+ */
+function toPlainUint8Array(bytes: Uint8Array): Uint8Array {
+  return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
 function toNativeTlsOptions({ identity, trustAnchors, ...options }: TlsOptions): NativeTlsOptions {
   return {
     ...options,
@@ -57,7 +65,7 @@ async function connectSocket(
     peerCertificates,
     tcpConnectMs: tcpConnectMs ?? 0,
     readChunk: () => nativeModule.read(socketId).then((chunk) => chunk ?? null, throwAsSocketError),
-    writeChunk: (chunk) => nativeModule.write(socketId, chunk).catch(throwAsSocketError),
+    writeChunk: (chunk) => nativeModule.write(socketId, toPlainUint8Array(chunk)).catch(throwAsSocketError),
     close: () => void nativeModule.close(socketId),
   };
 }
