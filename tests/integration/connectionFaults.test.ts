@@ -56,7 +56,24 @@ test('names the filter over which the broker closes the socket', async () => {
   expect(getState().lastError).toMatchObject({ code: 'closedAfterSubscribe', filter: '#' });
 });
 
-// Mosquitto and aedes refuse a topic of this depth.
+test('stays connected after a retained message of 100 MB over WebSocket', async () => {
+  const broker = closeAfterTest(await startBroker());
+  await broker.publish('large', new Uint8Array(100_000_000), { retain: true });
+
+  const { getReader, getState } = await startConnection({
+    port: broker.ports.ws,
+    transport: 'ws',
+    mqttVersion,
+  });
+  await waitUntil(() => getReader().topicCount > 0);
+
+  expect([getState().status, getReader().getLatestMessage('large')?.size]).toEqual([
+    'connected',
+    100_000_000,
+  ]);
+});
+
+// Mosquitto refuses a topic of more than 200 levels.
 test('stays connected and usable after a topic of 10,000 levels', async () => {
   const topic = Array(10_000).fill('a').join('/');
   const broker = await startRawBroker((socket) => socket.write(encodePublish(topic, 'deep')));
