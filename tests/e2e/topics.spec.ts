@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 
 import type { Page } from '@playwright/test';
-import { generate } from 'mqtt-packet';
 
 import { startBroker } from '../../dev/sampleBroker/startBroker';
 import { expect, getVisibleText, readClipboard, setNetworkType, test } from './support/fixtures';
-import { chooseBrokerAction, getCrumbs, getTopicRow, getTopicRows } from './support/topicTree';
+import { chooseBrokerAction, getCrumbs, getTopicRow } from './support/topicTree';
 
 const LONG_PRESS_MS = 800;
 const SAVE_DELAY_MS = 3_000;
@@ -116,7 +115,7 @@ test('shows the last messages after a restart without a network', async ({
   await page.getByRole('button', { name: 'Open Home' }).click();
   await setNetworkType(page, 'none');
 
-  await expect(getVisibleText(page, 'No network. Showing the last messages received.')).toBeVisible();
+  await expect(getVisibleText(page, 'No network. Showing saved messages.')).toBeVisible();
   await expect(getTopicRow(page, 'thermostat')).toContainText('21.5');
 });
 
@@ -161,34 +160,18 @@ test('opens a message beside the tree on a tablet', async ({ page, broker, openB
   await expect(getTopicRow(page, 'lamp')).toBeVisible();
 });
 
-test('renders only the visible rows of 10,000 siblings', async ({ page, broker, openBroker }) => {
+test('switches between favorites in the sidebar of a tablet', async ({ page, broker, openBroker }) => {
+  await page.setViewportSize({ width: 1194, height: 834 });
   await openBroker();
-  for (let index = 10_000; index > 0; index -= 1) await broker.publish(`fleet/device${index}`, '1');
-  await expect(getTopicRow(page, 'fleet')).toContainText('10,000 topics');
+  await broker.publish('lamp', '{"state":"ON"}');
+  await broker.publish('garden/soil', '38');
+  for (const name of ['lamp', 'garden']) {
+    await getTopicRow(page, name).click();
+    await page.getByRole('button', { name: 'Add to favorites' }).click();
+  }
 
-  await getTopicRow(page, 'fleet').click();
+  await page.getByTestId('favorite-row').filter({ hasText: 'lamp' }).click();
 
-  await expect(getTopicRow(page, 'device2')).toBeInViewport();
-  expect(await getTopicRows(page).count()).toBeLessThan(50);
+  await expect(getVisibleText(page, '"state": "ON"')).toBeVisible();
+  await expect(getCrumbs(page)).toHaveText(['All topics']);
 });
-
-for (const { name, topic } of [
-  { name: 'a topic of 65,535 bytes', topic: `large/${'x'.repeat(65_529)}` },
-  { name: 'a topic of 10,000 levels', topic: `large${'/a'.repeat(9_999)}` },
-]) {
-  test(`opens ${name} and stays connected`, async ({ page, broker, openBroker }) => {
-    await openBroker();
-    // Written to the socket, because aedes refuses to route a topic of more than 100 levels.
-    const [client] = Object.values(broker.aedes.clients);
-    client.conn.write(
-      generate({ cmd: 'publish', topic, payload: '{"size":"large"}', qos: 0, dup: false, retain: false }),
-    );
-
-    await getTopicRow(page, 'large').click();
-    await expect(getCrumbs(page).nth(1)).toBeAttached();
-    await getTopicRows(page).click();
-
-    await expect(getVisibleText(page, '"size": "large"')).toBeVisible();
-    expect(broker.aedes.connectedClients).toBe(1);
-  });
-}

@@ -36,7 +36,13 @@ test('topic tree', async ({ page, broker, openBroker }) => {
 
   await page.getByRole('button', { name: 'Review' }).click();
   await captureScreen(page, 'topics-subscriptions');
-  await page.getByRole('button', { name: 'Dismiss' }).click();
+  home.stop();
+});
+
+test('topic tree actions', async ({ page, broker, openBroker }) => {
+  const home = await publishHome(broker);
+  await openBroker();
+  await getTopicRow(page, 'zigbee2mqtt').click();
 
   await page.getByRole('button', { name: 'Broker actions' }).click();
   await captureScreen(page, 'topics-menu');
@@ -67,8 +73,7 @@ test('sidebar and details pane', async ({ page, broker, openBroker }) => {
   await page.getByRole('button', { name: 'All topics' }).click();
   await getTopicRow(page, 'zigbee2mqtt').click();
   await getTopicRow(page, 'Kitchen climate').click();
-  await page.getByRole('button', { name: 'Add to favorites' }).click();
-  await getTopicRow(page, 'Kitchen climate').click();
+  await page.getByRole('button', { name: 'Add to favorites' }).first().click();
   await captureScreen(page, 'topics-details-pane');
 
   await chooseBrokerAction(page, 'Favorites and recents');

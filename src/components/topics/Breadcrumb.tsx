@@ -35,6 +35,7 @@ export function Breadcrumb({
   onOpenAncestor: (path: BranchPath) => void;
 }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
+  const showCurrentLevel = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
 
   return (
     <ScrollView
@@ -43,7 +44,8 @@ export function Breadcrumb({
       role="navigation"
       aria-label="Topic levels"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onLayout={showCurrentLevel}
+      onContentSizeChange={showCurrentLevel}
       contentContainerStyle={styles.crumbs}
     >
       {getCrumbs(path).map((crumb, index) => (

@@ -13,7 +13,6 @@ import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { useSubscriptionsSheet } from './useSubscriptionsSheet';
-import { useIsPaused } from './useTopicReader';
 
 /** Past this share of the window's height the banners scroll, so that they never hide the content. */
 const MAX_HEIGHT_FRACTION = 0.3;
@@ -29,7 +28,7 @@ function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
         icon="cloud-offline"
         action={{ label: 'Connect', onPress: () => connect(broker.id) }}
       >
-        Showing the last messages received
+        Showing saved messages
       </Banner>
     );
   }
@@ -37,9 +36,7 @@ function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
 
   const { title, detail } = describeFailure(lastError, broker);
   if (lastError.code === 'noNetwork') {
-    return (
-      <Banner tone="warning" icon="cloud-offline">{`${title}. Showing the last messages received.`}</Banner>
-    );
+    return <Banner tone="warning" icon="cloud-offline">{`${title}. Showing saved messages.`}</Banner>;
   }
   return (
     <Banner
@@ -91,8 +88,6 @@ interface BrokerBannersProps {
 export function BrokerBanners({ broker, showsConnection }: BrokerBannersProps): ReactNode {
   const { height } = useWindowDimensions();
   const { isClientIdConflictSuspected } = useConnectionState(broker.id);
-  const isPaused = useIsPaused(broker.id);
-  const resume = useAppStore('topicStore', (state) => state.resume);
 
   return (
     <ScrollView
@@ -100,15 +95,6 @@ export function BrokerBanners({ broker, showsConnection }: BrokerBannersProps): 
       style={[styles.scrollView, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
       contentContainerStyle={styles.banners}
     >
-      {isPaused && (
-        <Banner
-          tone="accent"
-          icon="pause-circle"
-          action={{ label: 'Resume', onPress: () => resume(broker.id) }}
-        >
-          The view is paused. Messages still arrive.
-        </Banner>
-      )}
       {showsConnection && <ConnectionBanner broker={broker} />}
       {isClientIdConflictSuspected && (
         <Banner

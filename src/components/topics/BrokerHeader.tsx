@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '../../services/formatting';
 import type { Broker } from '../../types/broker';
@@ -16,7 +16,11 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { FavoriteButton } from './FavoriteButton';
 import { useBrokerMenu } from './useBrokerMenu';
 
+/** Below this width, in points at the default text size, the message rate stands for "Connected". */
+const MIN_FULL_SUBTITLE_WIDTH = 380;
+
 export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPath }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const connection = useConnectionState(broker.id);
   const isConnected = connection.status === 'connected';
   const { label: statusLabel, tone } = useStatusLabel(connection);
@@ -28,12 +32,13 @@ export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPat
   const isPaused = pausedMessageCount !== undefined;
 
   function getSubtitle(): string {
+    if (isPaused) return `Paused · ${formatNumber(pausedMessageCount)} new`;
     if (!isConnected) return statusLabel;
-    return isPaused ? `Paused · ${formatNumber(pausedMessageCount)} new` : `${statusLabel} · ${messageRate}`;
+    return width / fontScale < MIN_FULL_SUBTITLE_WIDTH ? messageRate : `${statusLabel} · ${messageRate}`;
   }
 
   return (
-    <ScreenHeader title={broker.name} subtitle={getSubtitle()} subtitleTone={tone}>
+    <ScreenHeader title={broker.name} subtitle={getSubtitle()} subtitleTone={isPaused ? 'warning' : tone}>
       {isUnverified(broker) && (
         <View accessible role="img" aria-label="Unverified certificate" style={styles.lock}>
           <Icon name="lock-open" size={18} color="error" />

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatCount } from '../../services/formatting';
+import { formatCount, formatNumber } from '../../services/formatting';
 import { formatSegment } from '../../services/topics/formatTopic';
 import { getLastSegment } from '../../services/topics/topicPaths';
 import type { TopicSummary } from '../../types/topics';
@@ -30,10 +30,16 @@ interface TopicRowProps {
   onOpenTopic: (topic: string) => void;
 }
 
+/** Abbreviates from six digits on, to leave room for the name. */
+function formatMessageCount(count: number): string {
+  if (count >= 1e6) return `${formatNumber(count / 1e6)}M msgs`;
+  return count >= 1e5 ? `${Math.floor(count / 1e3)}K msgs` : formatCount(count, 'msg');
+}
+
 function formatCounts(summary: TopicSummary, isBranch: boolean): string {
   return isBranch
-    ? `${formatCount(summary.childCount, 'topic')} · ${formatCount(summary.branchMessageCount, 'msg')}`
-    : formatCount(summary.messageCount, 'msg');
+    ? `${formatCount(summary.childCount, 'topic')} · ${formatMessageCount(summary.branchMessageCount)}`
+    : formatMessageCount(summary.messageCount);
 }
 
 export const TopicRow = memo(function TopicRow({
@@ -86,7 +92,7 @@ export const TopicRow = memo(function TopicRow({
             {isOwnMessage && <Badge label="This topic" tone="accent" />}
             {!isOwnMessage && !isBranch && newestMessage?.retain && <Badge label="Retained" />}
           </View>
-          <AppText variant="secondary" isTabular numberOfLines={1}>
+          <AppText variant="secondary" isTabular numberOfLines={1} style={styles.counts}>
             {summary && `${formatCounts(summary, isBranch)} · ${age}`}
           </AppText>
         </View>
@@ -128,4 +134,5 @@ const useStyles = createThemedStyles((colors) => ({
   // The height of a badge, so that the row keeps its height when one appears.
   title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6, minHeight: 22 },
   name: { flexShrink: 1 },
+  counts: { flexShrink: 0 },
 }));

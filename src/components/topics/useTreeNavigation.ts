@@ -42,7 +42,9 @@ export function useTreeNavigation(brokerId: string): TreeNavigation {
     openBranch(path) {
       const { readers, emptyReader } = topicStore.getState();
       const reader = readers[brokerId] ?? emptyReader;
-      router.push(getBrokerHref(brokerId, { path: reader.skipEmptyLevels(path) }));
+      const branchPath = reader.skipEmptyLevels(path);
+      const topic = hasDetailsPane ? reader.getLatestMessage(branchPath)?.topic : undefined;
+      router.push(getBrokerHref(brokerId, { path: branchPath, topic }));
     },
 
     openAncestor(ancestorPath) {
