@@ -19,23 +19,29 @@ export interface PublishState {
   loadRecentPublishes(brokerId: string): Promise<void>;
   /** Connects if needed and stays connected. A delivered draft joins the recent publishes. */
   sendDraft(draft: PublishDraft): Promise<PublishOutcome>;
-  /** Deletes the broker's entries. */
+  /** Deletes the broker's recent publishes. */
   removeBroker(brokerId: string): Promise<void>;
+  dispose(): void;
 }
 
 export function createPublishStore(
-  context: SendContext & {
-    dependencies: AppDependencies;
-    noticeStore: StoreApi<NoticeState>;
-  },
+  context: SendContext & { dependencies: AppDependencies; noticeStore: StoreApi<NoticeState> },
 ): StoreApi<PublishState> {
   const { dependencies, noticeStore } = context;
+  /** Opened on first use, so that it does not delay the launch. */
+  let repository: RecentPublishRepository | undefined;
   let previousTask = Promise.resolve();
+
+  async function closeRepository(): Promise<void> {
+    await repository?.close().catch(() => undefined);
+    repository = undefined;
+  }
 
   async function reportFailure(error: unknown, kind: NoticeKind): Promise<void> {
     const isDamaged = getDatabaseFault(error) === 'damaged';
     noticeStore.getState().addNotice({ kind: isDamaged ? 'discarded' : kind, subject: 'recentPublishes' });
     if (isDamaged) {
+      await closeRepository();
       await dependencies.deleteDatabase(RECENT_PUBLISH_DATABASE.name).catch(() => undefined);
     }
   }
@@ -45,24 +51,20 @@ export function createPublishStore(
       set({ recentPublishes: { ...get().recentPublishes, [brokerId]: publishes } });
     }
 
-    /** Runs `write`, then reads the broker's entries. Tasks are rare, so each opens the database anew. */
+    /** Runs `write`, then reads the broker's entries. Tasks run in call order, since transactions cannot overlap. */
     function enqueueTask(
       brokerId: string,
       write?: (repository: RecentPublishRepository) => Promise<void>,
     ): Promise<void> {
-      async function runTask(): Promise<void> {
-        const repository = await openRecentPublishRepository(dependencies);
+      previousTask = previousTask.then(async () => {
         try {
+          repository ??= await openRecentPublishRepository(dependencies);
           await write?.(repository);
           setPublishes(brokerId, await repository.listPublishes(brokerId));
-        } finally {
-          await repository.close();
+        } catch (error) {
+          setPublishes(brokerId, get().recentPublishes[brokerId] ?? []);
+          await reportFailure(error, write ? 'writeFailed' : 'unreadable');
         }
-      }
-
-      previousTask = previousTask.then(runTask).catch((error: unknown) => {
-        setPublishes(brokerId, get().recentPublishes[brokerId] ?? []);
-        return reportFailure(error, write ? 'writeFailed' : 'unreadable');
       });
       return previousTask;
     }
@@ -74,12 +76,13 @@ export function createPublishStore(
       async sendDraft(draft) {
         const outcome = await sendDraft(context, draft, { keepConnected: true });
         if (outcome.status === 'delivered') {
-          void enqueueTask(draft.brokerId, (repository) => repository.addPublish(draft, Date.now()));
+          void enqueueTask(draft.brokerId, ({ addPublish }) => addPublish(draft, Date.now()));
         }
         return outcome;
       },
 
-      removeBroker: (brokerId) => enqueueTask(brokerId, (repository) => repository.deletePublishes(brokerId)),
+      removeBroker: (brokerId) => enqueueTask(brokerId, ({ deletePublishes }) => deletePublishes(brokerId)),
+      dispose: () => void previousTask.then(closeRepository),
     };
   });
 }

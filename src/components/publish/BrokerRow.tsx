@@ -41,7 +41,7 @@ export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
       <View style={styles.value}>
         <UnverifiedBadge broker={broker} />
         <StatusDot tone={tone} />
-        <AppText color="textSecondary" numberOfLines={2} style={styles.name}>
+        <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
           {broker.name}
         </AppText>
       </View>
@@ -51,7 +51,7 @@ export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   value: {
-    flexShrink: 1,
+    maxWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -41,14 +41,25 @@ interface PayloadSectionProps {
   onFocus: () => void;
 }
 
+function isValueMissingAtCursor(
+  problem: DraftProblem | undefined,
+  { text, selection }: PayloadEditor,
+): boolean {
+  if (problem?.code !== 'invalidJson' || problem.jsonError.code !== 'expectedValue') {
+    return false;
+  }
+  return /^\s*[,}\]]$/.test(text.slice(selection.end, problem.jsonError.offset + 1));
+}
+
 export function PayloadSection(props: PayloadSectionProps): ReactNode {
   const { draft, editor, inputRef, byteCount, onChange, onFocus } = props;
   const { mode, encoding, payload } = draft;
   const styles = useStyles();
   const showToast = useToast();
   const [isFocused, setIsFocused] = useState(false);
-  // An untouched editor is not an error, although empty JSON cannot be sent.
-  const problem = payload === '' ? undefined : props.problem;
+  // An empty editor and a key that awaits its value cannot be sent, but are not mistakes.
+  const isAwaitingValue = isFocused && isValueMissingAtCursor(props.problem, editor);
+  const problem = payload === '' || isAwaitingValue ? undefined : props.problem;
   const isDeletingRetained = draft.retain && byteCount === 0 && mode !== 'json';
 
   function changeMode(newMode: PayloadMode): void {
@@ -113,6 +124,7 @@ export function PayloadSection(props: PayloadSectionProps): ReactNode {
                 ? 'An empty retained message deletes the topic’s retained message'
                 : undefined
             }
+            hint={isAwaitingValue ? 'Choose or type a value' : undefined}
             style={styles.message}
           />
         )}

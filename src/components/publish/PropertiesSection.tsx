@@ -117,7 +117,7 @@ export function PropertiesSection({ control, properties, problems }: PropertiesS
     <>
       <Section>
         {header}
-        <PropertyRow {...fieldProps} name="contentType" label="Content type" placeholder="application/json" />
+        <PropertyRow {...fieldProps} name="contentType" label="Content type" placeholder="None" />
         <PropertyRow {...fieldProps} name="responseTopic" label="Response topic" placeholder="None" />
         <PropertyRow
           {...fieldProps}

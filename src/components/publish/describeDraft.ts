@@ -13,7 +13,7 @@ const TOPIC_MESSAGES: Record<PublishTopicProblem, string> = {
 
 const JSON_MESSAGES: Record<JsonErrorCode, string> = {
   unexpectedEnd: 'the JSON is not finished',
-  expectedValue: 'a value is missing. Text needs "quotes"',
+  expectedValue: 'expected a number, "text", true, false or null',
   expectedKey: 'a key in "quotes" is missing',
   expectedColon: 'a colon is missing',
   expectedCommaOrClose: 'a comma or a closing bracket is missing',

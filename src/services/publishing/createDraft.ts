@@ -6,7 +6,7 @@ import { decodeTextPayload } from '../payloads/textEncoding';
 import type { DraftPayload } from './encodePayload';
 
 /** A phone's text input lays out its whole value on every keystroke. */
-export const MAX_EDITABLE_BYTE_COUNT = 128 * 1024;
+export const MAX_EDITABLE_BYTE_COUNT = 64 * 1024;
 
 export function createDraftProperties(properties: MessageProperties = {}): DraftProperties {
   const { correlationData = new Uint8Array() } = properties;

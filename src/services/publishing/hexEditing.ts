@@ -13,13 +13,19 @@ export interface EditedText {
   cursorOffset: number;
 }
 
+/** On Hermes, a regular expression that matches each pair takes five times as long. */
+function joinPairs(digits: string): string {
+  const pairs: string[] = [];
+  for (let offset = 0; offset < digits.length; offset += 2) {
+    pairs.push(digits.slice(offset, offset + 2));
+  }
+  return pairs.join(' ');
+}
+
 /** Returns uppercase pairs, or `undefined` if `text` has an error other than an unfinished last pair. */
 function groupDigits(text: string): string | undefined {
   if (/^[\s0-9a-f]*$/i.test(text)) {
-    return text
-      .replace(/\s+/g, '')
-      .toUpperCase()
-      .replace(/..(?=.)/g, '$& ');
+    return joinPairs(text.split(' ').join('').replace(/\s/g, '').toUpperCase());
   }
   const { bytes } = parseHex(text);
   return bytes && formatHex(bytes);
