@@ -1,15 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../dev/testing/userActions';
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(300);
-}
-
-async function toggleConnection() {
-  fireEvent.press(screen.getByRole('switch', { name: 'Connect Home' }));
-  await advanceTime();
+function toggleConnection() {
+  return pressControl('switch', 'Connect Home');
 }
 
 async function renderBrokerList(settings = {}) {

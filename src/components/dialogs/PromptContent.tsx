@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import type { KeyboardTypeOptions } from 'react-native';
 
 import { TextField } from '../ui/TextField';
 import { ConfirmContent } from './ConfirmContent';
@@ -11,6 +12,7 @@ export interface PromptOptions {
   initialValue?: string;
   confirmLabel: string;
   isSecure?: boolean;
+  keyboardType?: KeyboardTypeOptions;
   /** Runs on submit. A returned message is shown beside the field, and the prompt stays open. */
   findError?: (value: string) => string | undefined | Promise<string | undefined>;
 }
@@ -19,6 +21,7 @@ export function PromptContent({
   label,
   initialValue = '',
   isSecure = false,
+  keyboardType,
   findError,
   onAnswer,
   ...confirmOptions
@@ -53,6 +56,7 @@ export function PromptContent({
         onChangeText={setValue}
         error={error}
         secureTextEntry={isSecure}
+        keyboardType={keyboardType}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"

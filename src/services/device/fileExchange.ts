@@ -34,7 +34,8 @@ export const fileExchange: FileExchange = {
     const fileHandle = file.open();
     try {
       for await (const chunk of chunks) {
-        fileHandle.writeBytes(chunk);
+        // Expo's native side takes a plain Uint8Array, not a subclass such as Buffer.
+        fileHandle.writeBytes(new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.byteLength));
       }
     } finally {
       fileHandle.close();
