@@ -55,7 +55,7 @@ export const SearchResultRow = memo(function SearchResultRow(props: SearchResult
   }
 
   return (
-    <Touchable feedback="highlight" onPress={openMatch} style={styles.row}>
+    <Touchable testID="search-result" feedback="highlight" onPress={openMatch} style={styles.row}>
       <View style={styles.titleLine}>
         <AppText variant="monoStrong" numberOfLines={1} style={styles.topic}>
           {topicSpans ? <HighlightedSpans spans={topicSpans} /> : formatTopic(topic)}
