@@ -29,6 +29,12 @@ describe('summary', () => {
     expect(screen.getByText('Home · 3 h ago')).toBeVisible();
   });
 
+  test('moves the delivery facts to the header on a low screen', async () => {
+    await openMessageDetails(['ON'], { fields: { retain: true }, windowSize: { width: 844, height: 390 } });
+
+    expect(screen.getByText('now · Retained · QoS 0 · 2 B')).toBeVisible();
+  });
+
   test('lists user properties in order, with repeated keys', async () => {
     const userProperties = [
       { key: 'b', value: '1' },
@@ -39,9 +45,9 @@ describe('summary', () => {
 
     await pressControl('button', /MQTT 5 properties/);
 
-    const rowTexts = screen.getAllByHintText('Copies the value').slice(0, 3);
+    const propertyRows = screen.getAllByHintText('Copies the value').slice(0, 3);
     userProperties.forEach(({ key, value }, index) => {
-      expect(rowTexts[index]).toHaveTextContent(key + value, { exact: false });
+      expect(propertyRows[index]).toHaveTextContent(key + value, { exact: false });
     });
   });
 });

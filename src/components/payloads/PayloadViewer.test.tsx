@@ -45,6 +45,12 @@ describe('views', () => {
     expect(screen.getByText('Grüße')).toBeVisible();
   });
 
+  test('hex rows hold fewer bytes at 200% text size', async () => {
+    await openMessageDetails([Uint8Array.of(1, 2, 3, 4, 5)], { windowSize: { fontScale: 2 } });
+
+    expect(screen.getByText('01 02 03 04')).toHaveStyle({ fontSize: 26 });
+  });
+
   test('JSON of more than 256 levels is shown as text with a note', async () => {
     await openMessageDetails(['['.repeat(257) + ']'.repeat(257)]);
 
@@ -160,6 +166,7 @@ describe('a payload over 1 MB', () => {
     await openMessageDetails([LARGE_TEXT]);
 
     await searchFor('needle');
+    await advanceTime();
 
     expect(screen.getByText('1 of 1')).toBeVisible();
   });
