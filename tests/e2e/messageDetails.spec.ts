@@ -1,25 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, readClipboard, test as appTest } from './support/fixtures';
-import { getDetailsPath } from './support/topicDetails';
-
-const test = appTest.extend<{ openPayload: (content: string | Uint8Array, query?: string) => Promise<void> }>(
-  {
-    openPayload: ({ broker, addBroker, openApp }, use) =>
-      use(async (content, query) => {
-        await broker.publish('frame', content, { retain: true });
-        await openApp(getDetailsPath((await addBroker()).id, 'frame', query));
-      }),
-  },
-);
+import { expect, readClipboard } from './support/fixtures';
+import { searchPayload, test } from './support/topicDetails';
 
 function getPayloadContent(page: Page) {
   return page.getByRole('group', { name: 'Payload content' });
-}
-
-async function searchPayload(page: Page, text: string) {
-  await page.getByRole('button', { name: 'Search payload' }).click();
-  await page.getByRole('textbox', { name: 'Find in payload' }).fill(text);
 }
 
 function createDeviceList(deviceCount: number) {
@@ -39,7 +24,7 @@ test('acceptance check 6: Binary payload', async ({ page, broker, openBroker }) 
 });
 
 test('a long press copies a JSON value with its exact digits', async ({ page, openPayload }) => {
-  await openPayload('{"id":9007199254740993,"v":5.0}');
+  await openPayload('frame', '{"id":9007199254740993,"v":5.0}');
 
   await getPayloadContent(page).getByText('9007199254740993').click({ delay: 800 });
 
@@ -48,7 +33,7 @@ test('a long press copies a JSON value with its exact digits', async ({ page, op
 
 for (const view of ['JSON', 'Text', 'Hex']) {
   test(`search scrolls to a distant match in the ${view} view`, async ({ page, openPayload }) => {
-    await openPayload(createDeviceList(5_000).replace('device-4321', 'device-Q'));
+    await openPayload('frame', createDeviceList(5_000).replace('device-4321', 'device-Q'));
     await page.getByRole('radio', { name: view }).click();
 
     await searchPayload(page, 'Q');
@@ -58,13 +43,13 @@ for (const view of ['JSON', 'Text', 'Hex']) {
 }
 
 test('a query opens a payload over 1 MB at its match past the first 64 KB', async ({ page, openPayload }) => {
-  await openPayload(createDeviceList(40_000), 'device-39999');
+  await openPayload('frame', createDeviceList(40_000), 'device-39999');
 
   await expect(getPayloadContent(page).getByText('device-39999', { exact: true })).toBeInViewport();
 });
 
 test('one very long line draws only the rows near the viewport', async ({ page, openPayload }) => {
-  await openPayload('x'.repeat(1_000_000));
+  await openPayload('frame', 'x'.repeat(1_000_000));
   await expect(getPayloadContent(page)).toContainText('xxxx');
 
   expect((await getPayloadContent(page).textContent()).length).toBeLessThan(20_000);
@@ -73,7 +58,7 @@ test('one very long line draws only the rows near the viewport', async ({ page, 
 test('the end of a 10 MB binary payload can be reached', async ({ page, openPayload }) => {
   const payload = new Uint8Array(10 * 1024 * 1024);
   payload.set([0xca, 0xfe], payload.length - 2);
-  await openPayload(payload);
+  await openPayload('frame', payload);
 
   await searchPayload(page, '0xcafe');
 
@@ -81,7 +66,7 @@ test('the end of a 10 MB binary payload can be reached', async ({ page, openPayl
 });
 
 test('the History tab keeps the newest message in view', async ({ page, broker, openPayload }) => {
-  await openPayload('reading 0');
+  await openPayload('frame', 'reading 0');
   await page.getByRole('tab', { name: 'History' }).click();
 
   for (let index = 1; index <= 30; index += 1) {
@@ -93,7 +78,7 @@ test('the History tab keeps the newest message in view', async ({ page, broker, 
 });
 
 test('"Publish to this topic" opens Publish with the topic', async ({ page, openPayload }) => {
-  await openPayload('ON');
+  await openPayload('frame', 'ON');
 
   await page.getByRole('button', { name: 'Publish to this topic' }).click();
 

@@ -1,9 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
-import type { Page } from '@playwright/test';
-
-import { expect, test as appTest } from '../e2e/support/fixtures';
-import { getDetailsPath } from '../e2e/support/topicDetails';
+import { expect } from '../e2e/support/fixtures';
+import { getDetailsPath, searchPayload, test } from '../e2e/support/topicDetails';
 import { startMosquitto } from '../interop/support/mosquitto';
 import { runMosquittoPub } from '../interop/support/mosquittoClients';
 import { captureScreen } from './captureScreen';
@@ -16,15 +14,6 @@ const PROPERTY_ARGUMENTS = [
   ['user-property', 'trace', '4bf92f3577b34da6'],
 ].flatMap((property) => ['-D', 'publish', ...property]);
 
-const test = appTest.extend<{ openPayload: (topic: string, content: string | Uint8Array) => Promise<void> }>({
-  openPayload: ({ page, broker, addBroker, openApp }, use) =>
-    use(async (topic, content) => {
-      await broker.publish(topic, content, { retain: true });
-      await openApp(getDetailsPath((await addBroker()).id, topic));
-      await expect(page.getByText('Latest of 1')).toBeVisible();
-    }),
-});
-
 function createClimateState(temperature: number, linkquality: number) {
   const update = { state: 'idle', latest_version: null };
   return JSON.stringify({
@@ -35,11 +24,6 @@ function createClimateState(temperature: number, linkquality: number) {
     linkquality,
     update,
   });
-}
-
-async function searchPayload(page: Page, text: string) {
-  await page.getByRole('button', { name: 'Search payload' }).click();
-  await page.getByRole('textbox', { name: 'Find in payload' }).fill(text);
 }
 
 test('JSON with MQTT 5 properties', async ({ page, addBroker, openApp }) => {

@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
+import { getDefaultDecoderId } from '../../services/decoders/decodeMessage';
 import { formatByteCount } from '../../services/formatting';
 import { previewPayload } from '../../services/payloads/previewPayload';
 import type { MqttMessage } from '../../types/mqtt';
+import { DECODER_LABELS } from '../decoders/decoderLabels';
 import { AppText } from '../ui/AppText';
 import { HighlightedSpans } from './HighlightedSpans';
 
@@ -29,9 +31,11 @@ function PreviewContent({ message }: { message: MqttMessage }): ReactNode {
   if (content.kind === 'text') {
     return <HighlightedSpans spans={content.tokens} />;
   }
+  const decoderId = getDefaultDecoderId(message);
+  const formatLabel = decoderId ? DECODER_LABELS[decoderId] : 'Binary';
   return (
     <>
-      <PreviewLabel>{`Binary · ${formatByteCount(message.size)} · `}</PreviewLabel>
+      <PreviewLabel>{`${formatLabel} · ${formatByteCount(message.size)} · `}</PreviewLabel>
       {content.hexText}
     </>
   );
