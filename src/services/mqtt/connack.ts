@@ -11,7 +11,7 @@ export const DEFAULT_SERVER_LIMITS: ServerLimits = {
   receiveMaximum: 65_535,
 };
 
-/** An MQTT 3.1.1 broker cannot state its limit. Mosquitto's is 20, and it discards QoS 2 messages past it. */
+/** An MQTT 3.1.1 broker cannot state its limit, so this is the one that Mosquitto states in MQTT 5. */
 const VERSION_3_RECEIVE_MAXIMUM = 20;
 
 /** Both versions' codes, because a 3.1.1 broker refuses an MQTT 5 CONNECT with a return code. */
