@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,7 @@ interface SearchResultsProps {
 export function SearchResults({ search, request, onChange }: SearchResultsProps): ReactNode {
   const { query, results, isCapped, isScanning } = search;
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   if (!query) {
     return (
@@ -73,7 +74,8 @@ export function SearchResults({ search, request, onChange }: SearchResultsProps)
         renderItem={({ item }) => <SearchResultRow {...item} query={query} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+        maintainVisibleContentPosition={{ disabled: !isScrolled }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </>
