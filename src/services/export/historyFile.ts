@@ -22,7 +22,9 @@ async function* generateChunks(
   messages: readonly Message[],
   format: HistoryFormat,
 ): AsyncGenerator<Uint8Array> {
-  yield encodeText(format.header);
+  if (format.header !== '') {
+    yield encodeText(format.header);
+  }
   let batch: Message[] = [];
   let byteCount = 0;
   for (const message of messages) {
