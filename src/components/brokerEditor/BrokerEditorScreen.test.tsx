@@ -136,6 +136,16 @@ describe('a new broker', () => {
     expect(getBrokers()).toMatchObject([{ validation }]);
   });
 
+  test('is not saved with its own CA until one is chosen', async () => {
+    await pressControl('switch', 'TLS');
+    await pressControl('button', /^Trust/);
+    await pressControl('radio', /My own CA/);
+    await pressControl('button', 'Save');
+
+    expect(screen.getByText('Choose or import a CA certificate')).toBeOnTheScreen();
+    expect(getBrokers()).toEqual([]);
+  });
+
   test('imports a CA without leaving the form', async () => {
     app.device.filesToPick.push(readFixture('ca-rsa.pem'));
     await pressControl('switch', 'TLS');

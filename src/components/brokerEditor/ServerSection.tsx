@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import type { BrokerFormValues } from '../../services/brokers/brokerForm';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { FormTextRow } from './formRows';
+import { FormChoiceRow, FormTextRow } from './formRows';
 import type { EndpointFields } from './useEndpointFields';
 
 const TRANSPORT_OPTIONS = [
@@ -21,10 +21,6 @@ const VERSION_OPTIONS = [
 export function ServerSection({ endpointFields }: { endpointFields: EndpointFields }): ReactNode {
   const [host, transport] = useWatch<BrokerFormValues, ['host', 'transport']>({
     name: ['host', 'transport'],
-  });
-  const { field: versionField } = useController<BrokerFormValues, 'mqttVersion'>({
-    name: 'mqttVersion',
-    rules: { deps: ['username'] },
   });
 
   // A typed address is split when the field is left, or ":1" of ":1883" would already become the port.
@@ -62,14 +58,12 @@ export function ServerSection({ endpointFields }: { endpointFields: EndpointFiel
       {transport === 'ws' && (
         <FormTextRow name="wsPath" label="Path" placeholder="/mqtt" isMono inputMode="url" />
       )}
-      <Row label="MQTT version">
-        <SegmentedControl
-          label="MQTT version"
-          options={VERSION_OPTIONS}
-          value={versionField.value}
-          onChange={versionField.onChange}
-        />
-      </Row>
+      <FormChoiceRow
+        name="mqttVersion"
+        label="MQTT version"
+        options={VERSION_OPTIONS}
+        dependentFields={['username']}
+      />
     </Section>
   );
 }

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { BrokerFormValues } from '../../services/brokers/brokerForm';
 import { getOuterSpaceWarning } from '../../services/brokers/brokerFormSchema';
-import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { FormTextRow, FormToggleRow } from './formRows';
+import { FormChoiceRow, FormTextRow, FormToggleRow } from './formRows';
 
 const QOS_OPTIONS = [0, 1, 2].map((qos) => ({ value: qos, label: String(qos) }));
 
 export function WillSection(): ReactNode {
   const { control } = useFormContext<BrokerFormValues>();
   const hasWill = useWatch({ control, name: 'hasWill' });
-  const { field: qosField } = useController({ control, name: 'will.qos' });
 
   return (
     <Section
@@ -39,16 +36,7 @@ export function WillSection(): ReactNode {
           keyboardType="ascii-capable"
         />
       )}
-      {hasWill && (
-        <Row label="QoS">
-          <SegmentedControl
-            label="Last will QoS"
-            options={QOS_OPTIONS}
-            value={qosField.value}
-            onChange={qosField.onChange}
-          />
-        </Row>
-      )}
+      {hasWill && <FormChoiceRow name="will.qos" label="QoS" options={QOS_OPTIONS} />}
       {hasWill && <FormToggleRow name="will.retain" label="Retain" />}
     </Section>
   );

@@ -15,7 +15,7 @@ import { FieldMessage } from '../ui/FieldMessage';
 import { IconButton } from '../ui/IconButton';
 import { Row, ROW_PADDING } from '../ui/Row';
 
-const MISSING_LABEL = 'Missing certificate';
+const MISSING_LABEL = 'Missing';
 
 function useCertificate(certificateId: string): Certificate | undefined {
   return useAppStore('certificateStore', (state) =>
@@ -29,7 +29,9 @@ function ImportSpinner(): ReactNode {
 
 function CertificateMessage({ certificate }: { certificate: Certificate | undefined }): ReactNode {
   const warning = useExpiryWarning(certificate?.notAfter);
-  const error = certificate ? undefined : 'It is not on this device. Import it or choose another.';
+  const error = certificate
+    ? undefined
+    : 'This certificate is not on this device. Import it or choose another.';
   return <FieldMessage error={error} warning={warning?.label} style={styles.message} />;
 }
 

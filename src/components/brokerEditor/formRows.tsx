@@ -3,6 +3,7 @@ import { type FieldPath, type FieldPathByValue, useController } from 'react-hook
 
 import type { BrokerFormValues } from '../../services/brokers/brokerForm';
 import { Row } from '../ui/Row';
+import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
 import { TextFieldRow, type TextFieldRowProps } from '../ui/TextFieldRow';
 import { Toggle } from '../ui/Toggle';
 
@@ -64,6 +65,25 @@ export function FormToggleRow({
   return (
     <Row label={label} detail={detail}>
       <Toggle label={label} value={value} onValueChange={onChange} />
+    </Row>
+  );
+}
+
+interface FormChoiceRowProps {
+  name: 'mqttVersion' | 'will.qos';
+  label: string;
+  options: readonly SegmentOption<string | number>[];
+  dependentFields?: FieldPath<BrokerFormValues>[];
+}
+
+export function FormChoiceRow({ name, label, options, dependentFields }: FormChoiceRowProps): ReactNode {
+  const {
+    field: { value, onChange },
+  } = useController<BrokerFormValues, typeof name>({ name, rules: { deps: dependentFields } });
+
+  return (
+    <Row label={label}>
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
+import { type FieldErrors, useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { type BrokerFormValues, toBrokerSettings, toFormValues } from '../../services/brokers/brokerForm';
@@ -72,12 +72,15 @@ export function useBrokerForm({ broker, storedPassword }: BrokerFormSource): Bro
     router.navigate(getConnectionTestHref());
   }
 
+  /** The form focuses the first invalid text field, which cannot bring this error into view. */
+  function reportMissingCa({ caCertIds }: FieldErrors<BrokerFormValues>): void {
+    if (caCertIds) showToast({ tone: 'error', message: 'Add a CA certificate under Security' });
+  }
+
   function submitForm(handleValues: (values: BrokerFormValues) => unknown): void {
     // On a phone, pressing a button does not take the focus from the host field.
     endpointFields.splitAddress();
-    void form.handleSubmit(handleValues, () =>
-      showToast({ tone: 'error', message: 'Check the fields marked in red' }),
-    )();
+    void form.handleSubmit(handleValues, reportMissingCa)();
   }
 
   return {

@@ -5,7 +5,6 @@ import { formatCount } from '../../services/formatting';
 import type { Certificate } from '../../types/certificates';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Badge, BadgeRow } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ROW_PADDING } from '../ui/Row';
@@ -36,13 +35,9 @@ export function CertificateRow({ certificate, onPress }: CertificateRowProps): R
         <AppText variant="mono" color="textSecondary" numberOfLines={1} aria-hidden>
           {formatFingerprint(sha256)}
         </AppText>
-        <BadgeRow>
-          {warning ? (
-            <Badge tone={warning.tone} icon="warning" label={warning.label} />
-          ) : (
-            <Badge label={`Expires on ${formatDate(notAfter)}`} />
-          )}
-        </BadgeRow>
+        <AppText variant={warning ? 'label' : 'secondary'} color={warning?.tone}>
+          {warning?.label ?? `Expires on ${formatDate(notAfter)}`}
+        </AppText>
       </View>
       <Icon name="chevron-forward" size={17} />
     </Touchable>

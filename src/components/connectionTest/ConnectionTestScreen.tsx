@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 
 import { formatAddress } from '../../services/formatting';
 import type { TestReport } from '../../types/connectionTest';
@@ -42,11 +43,14 @@ export function ConnectionTestScreen({ brokerId }: { brokerId?: string }): React
   const copyText = useCopy();
   const hasTarget = brokerId ? broker !== undefined : hasDraft;
 
-  useEffect(() => {
-    const { startTest, stopTest } = connectionTestStore.getState();
-    void startTest(brokerId);
-    return stopTest;
-  }, [connectionTestStore, brokerId]);
+  // A tablet's sidebar can open a second test over this one, and the store runs one at a time.
+  useFocusEffect(
+    useCallback(() => {
+      const { startTest, stopTest } = connectionTestStore.getState();
+      void startTest(brokerId);
+      return stopTest;
+    }, [connectionTestStore, brokerId]),
+  );
 
   return (
     <Screen>
