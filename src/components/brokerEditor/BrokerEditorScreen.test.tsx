@@ -1,23 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { readFixture } from '../../../dev/testing/importFixtures';
-import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl, typeText } from '../../../dev/testing/userActions';
 import { getBrokerEditorHref } from '../navigation/routes';
 
 let app;
 
 const getField = (label) => screen.getByLabelText(label);
 const getBrokers = () => app.stores.brokerStore.getState().brokers;
-
-async function enterText(label, text) {
-  fireEvent.changeText(getField(label), text);
-  await advanceTime();
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
-}
 
 beforeEach(async () => {
   app = await createPhoneApp();
@@ -26,7 +17,7 @@ beforeEach(async () => {
 describe('a new broker', () => {
   beforeEach(async () => {
     await renderApp(app, getBrokerEditorHref());
-    await enterText('Host', 'broker.example');
+    await typeText('Host', 'broker.example');
   });
 
   test('is saved with MQTT 5, the filter # and a generated client ID', async () => {
@@ -42,7 +33,7 @@ describe('a new broker', () => {
   });
 
   test('is not saved with port 70000', async () => {
-    await enterText('Port', '70000');
+    await typeText('Port', '70000');
     await pressControl('button', 'Save');
 
     expect(screen.getByText('Port must be 1–65535')).toBeOnTheScreen();
@@ -50,7 +41,7 @@ describe('a new broker', () => {
   });
 
   test('takes host, port, transport, TLS and path from a pasted URL', async () => {
-    await enterText('Host', ' wss://other.example:8084/ws ');
+    await typeText('Host', ' wss://other.example:8084/ws ');
     await pressControl('button', 'Save');
 
     expect(getBrokers()).toMatchObject([
@@ -59,14 +50,14 @@ describe('a new broker', () => {
   });
 
   test('takes the default port of a pasted URL without one', async () => {
-    await enterText('Port', '1884');
-    await enterText('Host', 'mqtts://other.example');
+    await typeText('Port', '1884');
+    await typeText('Host', 'mqtts://other.example');
 
     expect(getField('Port')).toHaveDisplayValue('8883');
   });
 
   test('keeps the password of a pasted URL only in the secure store', async () => {
-    await enterText('Host', 'operator:test-password@other.example');
+    await typeText('Host', 'operator:test-password@other.example');
     await pressControl('button', 'Save');
 
     expect([...app.device.secrets.values()]).toEqual(['test-password']);
@@ -89,14 +80,14 @@ describe('a new broker', () => {
   });
 
   test('keeps a typed port when TLS changes', async () => {
-    await enterText('Port', '1883');
+    await typeText('Port', '1883');
     await pressControl('switch', 'TLS');
 
     expect(getField('Port')).toHaveDisplayValue('1883');
   });
 
   test('shows an invalid filter’s error beside it', async () => {
-    await enterText('Topic filter 1', 'home/#/state');
+    await typeText('Topic filter 1', 'home/#/state');
     await pressControl('button', 'Save');
 
     expect(screen.getByText(/# must be the whole last level/)).toBeOnTheScreen();
@@ -104,7 +95,7 @@ describe('a new broker', () => {
 
   test('saves an added subscription with its QoS, without the removed one', async () => {
     await pressControl('button', 'Add subscription');
-    await enterText('Topic filter 2', 'home/+/state');
+    await typeText('Topic filter 2', 'home/+/state');
     await pressControl('button', 'QoS 0 for filter 2');
     await pressControl('radio', /QoS 2/);
     await pressControl('button', 'Remove filter 1');
@@ -115,8 +106,8 @@ describe('a new broker', () => {
 
   test('saves a last will', async () => {
     await pressControl('switch', 'Send a last will');
-    await enterText('Topic', 'phone/status');
-    await enterText('Payload', 'offline');
+    await typeText('Topic', 'phone/status');
+    await typeText('Payload', 'offline');
     await pressControl('switch', 'Retain');
     await pressControl('button', 'Save');
 
@@ -204,7 +195,7 @@ describe('a stored broker with a password', () => {
 
   test('changes nothing but the edited field', async () => {
     await openEditor();
-    await enterText('Name', 'Workshop');
+    await typeText('Name', 'Workshop');
     await pressControl('button', 'Save');
 
     expect(getBrokers()).toEqual([{ ...broker, name: 'Workshop' }]);
@@ -212,7 +203,7 @@ describe('a stored broker with a password', () => {
 
   test('deletes the password when the field is cleared', async () => {
     await openEditor();
-    await enterText('Password', '');
+    await typeText('Password', '');
     await pressControl('button', 'Save');
 
     expect([getBrokers()[0].passwordRef, app.device.secrets.size]).toEqual([undefined, 0]);

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { FIXTURE_PASSPHRASE, readFixture } from '../../../dev/testing/importFixtures';
-import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { deleteBroker } from '../../stores/createAppStores';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -10,11 +11,6 @@ let app;
 
 const getStore = () => app.stores.certificateStore.getState();
 const getLabels = () => getStore().certificates.map(({ label }) => label);
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
 
 async function importFiles(kindLabel, ...fixtureNames) {
   app.device.filesToPick.push(...fixtureNames.map(readFixture));

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { readFixture, readFixtureDer } from '../../../dev/testing/importFixtures';
 import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { SocketError } from '../../services/transport/SocketError';
 import { getConnectionTestHref } from '../navigation/routes';
 
@@ -17,11 +18,6 @@ async function openTest(settings = {}, password?) {
   await renderApp(app, getConnectionTestHref(id));
   // Only the first attempt fails.
   app.fakeBroker.connectFailure = undefined;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 function failConnect(code) {
