@@ -51,6 +51,8 @@ test('live and stats', async ({ page, broker, openBroker }) => {
 
   await page.getByRole('tab', { name: 'Stats' }).click();
   await captureScreen(page, 'stats');
+  await page.getByRole('heading', { name: 'From the broker' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stats-rankings');
   await page.getByRole('switch', { name: 'Show $SYS figures' }).click();
   await page.getByRole('button', { name: /^Uptime/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'stats-system');
@@ -59,6 +61,8 @@ test('live and stats', async ({ page, broker, openBroker }) => {
 
 test('retained cleanup', async ({ page, broker, openBroker }) => {
   await openBroker();
+  await broker.publish('door', 'open');
+  await expect(page.getByTestId('topic-row')).toBeVisible();
   await chooseBrokerAction(page, 'Clear retained messages');
   await expect(page.getByText('Nothing is retained here')).toBeVisible();
   await captureScreen(page, 'retained-empty');

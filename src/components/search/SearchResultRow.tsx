@@ -23,6 +23,7 @@ import { useAge } from '../ui/useClock';
 
 /** An excerpt keeps one character before its match per this many points of window width. */
 const WIDTH_PER_LEADING_CHARACTER = 17;
+const TOPIC_LINE_COUNT = 2;
 
 type SearchResultRowProps = SearchResult & { query: SearchQuery };
 
@@ -45,7 +46,9 @@ export const SearchResultRow = memo(function SearchResultRow(props: SearchResult
     return spans && { message, spans };
   }, [topicStore, brokerId, topic, latestMatch, query, leadingCount]);
 
-  const topicSpans = isTopicMatch ? getTopicExcerpt(topic, query, leadingCount) : undefined;
+  const topicSpans = isTopicMatch
+    ? getTopicExcerpt(topic, query, TOPIC_LINE_COUNT * leadingCount)
+    : undefined;
   const age = useAge((match?.message ?? latestMessage)?.receivedAt);
   const reasons = [isTopicMatch && 'Topic name', match && formatCount(matchingMessageCount, 'message'), age];
 
@@ -57,7 +60,7 @@ export const SearchResultRow = memo(function SearchResultRow(props: SearchResult
   return (
     <Touchable testID="search-result" feedback="highlight" onPress={openMatch} style={styles.row}>
       <View style={styles.titleLine}>
-        <AppText variant="monoStrong" numberOfLines={1} style={styles.topic}>
+        <AppText variant="monoStrong" numberOfLines={TOPIC_LINE_COUNT} style={styles.topic}>
           {topicSpans ? <HighlightedSpans spans={topicSpans} /> : formatTopic(topic)}
         </AppText>
         {broker && isUnverified(broker) && <Icon name="lock-open" size={12} color="error" />}
@@ -70,7 +73,9 @@ export const SearchResultRow = memo(function SearchResultRow(props: SearchResult
           <HighlightedSpans spans={match.spans} />
         </AppText>
       )}
-      {latestMessage && <PayloadPreview message={latestMessage} prefix={match && 'now'} />}
+      {latestMessage && latestMessage !== match?.message && (
+        <PayloadPreview message={latestMessage} prefix={match && 'Now:'} />
+      )}
       <AppText variant="secondary" isTabular>
         {reasons.filter(Boolean).join(' · ')}
       </AppText>
@@ -87,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
     borderBottomWidth: 1,
   },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   topic: { flex: 1, marginRight: SPACING.xs },
   brokerName: { maxWidth: '30%' },
 }));

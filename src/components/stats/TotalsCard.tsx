@@ -27,10 +27,7 @@ export function TotalsCard({ brokerId }: { brokerId: string }): ReactNode {
   return (
     <Card style={styles.card}>
       <Total label="Topics" value={formatNumber(topicCount)} />
-      <Total
-        label="Ping"
-        value={pingMs === undefined ? 'Not measured' : `${formatNumber(Math.round(pingMs))} ms`}
-      />
+      <Total label="Ping" value={pingMs === undefined ? '–' : `${formatNumber(Math.round(pingMs))} ms`} />
       <Total label="Messages received" value={formatNumber(receivedMessageCount)} />
       <Total label="Payloads received" value={formatByteCount(receivedByteCount)} />
     </Card>

@@ -38,8 +38,14 @@ export function Row({
   const content = (
     <>
       {icon && <Icon name={icon} color={labelColor ?? 'accent'} />}
-      <View style={styles.wrappingContent}>
-        <View style={[styles.labels, detail !== undefined && styles.labelsWithDetail]}>
+      <View style={[styles.wrappingContent, value !== undefined && styles.contentWithValue]}>
+        <View
+          style={[
+            styles.labels,
+            value === undefined && styles.paddedLabels,
+            detail !== undefined && styles.labelsWithDetail,
+          ]}
+        >
           <AppText color={labelColor}>{label}</AppText>
           {detail !== undefined && <AppText variant="secondary">{detail}</AppText>}
         </View>
@@ -79,7 +85,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  contentWithValue: { paddingVertical: SPACING.sm },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  paddedLabels: { paddingVertical: SPACING.sm },
   labelsWithDetail: { flexBasis: 120 },
-  value: { flexShrink: 1, paddingVertical: SPACING.xs },
+  value: { flexShrink: 1 },
 });

@@ -28,8 +28,10 @@ function formatValue(name: string, text: string): string {
 
 /** Returns the latest message of each `$SYS` topic as a label and a value. */
 export function readSystemFigures(reader: TopicReader): SystemFigure[] {
+  // Beside `$SYS/broker`, some brokers also publish client events under `$SYS`.
+  const branchPath = reader.getTopic('$SYS/broker') ? '$SYS/broker' : '$SYS';
   const topicsByName = new Map(
-    reader.getBranchTopics('$SYS').map((topic) => [topic.replace(/^\$SYS\/(broker\/)?/, ''), topic]),
+    reader.getBranchTopics(branchPath).map((topic) => [topic.slice(branchPath.length + 1), topic]),
   );
   const names = new Set([...LEADING_NAMES, ...[...topicsByName.keys()].sort()]);
 
