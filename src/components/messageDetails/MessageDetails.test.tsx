@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { DETAILS_TOPIC, openMessageDetails, pressControl } from '../../../dev/testing/openMessageDetails';
+import { DETAILS_TOPIC, openMessageDetails } from '../../../dev/testing/openMessageDetails';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const HOUR_MS = 3_600_000;
 
@@ -19,7 +20,7 @@ describe('summary', () => {
     await deliverMessage('OFF');
     expect(screen.queryByText('Retained')).toBeNull();
 
-    await pressControl('button', 'Older');
+    await pressButton('Older');
     expect(screen.getByText('Retained')).toBeVisible();
   });
 
@@ -43,7 +44,7 @@ describe('summary', () => {
     ];
     await openMessageDetails(['ON'], { fields: { properties: { userProperties } } });
 
-    await pressControl('button', /MQTT 5 properties/);
+    await pressButton(/MQTT 5 properties/);
 
     const propertyRows = screen.getAllByHintText('Copies the value').slice(0, 3);
     userProperties.forEach(({ key, value }, index) => {
@@ -63,7 +64,7 @@ describe('history', () => {
 
   test('an older message stays open, and "Newer" shows the count', async () => {
     const { deliverMessage } = await openMessageDetails(['first', 'second']);
-    await pressControl('button', 'Older');
+    await pressButton('Older');
 
     await deliverMessage('third');
 
@@ -73,8 +74,8 @@ describe('history', () => {
 
   test('stepping to the latest message follows again', async () => {
     const { deliverMessage } = await openMessageDetails(['first', 'second']);
-    await pressControl('button', 'Older');
-    await pressControl('button', 'Newer (1)');
+    await pressButton('Older');
+    await pressButton('Newer (1)');
 
     await deliverMessage('third');
 
@@ -83,7 +84,7 @@ describe('history', () => {
 
   test('an open message stays after the history drops it', async () => {
     const { app, deliverMessage } = await openMessageDetails(['first', 'second']);
-    await pressControl('button', 'Older');
+    await pressButton('Older');
 
     Array.from({ length: 99 }, () => app.fakeBroker.deliverMessage(DETAILS_TOPIC, 'later'));
     await deliverMessage('last');
@@ -101,7 +102,7 @@ describe('history', () => {
   test('an entry of the History tab opens its message', async () => {
     await openMessageDetails(['first', 'second'], { tab: 'history' });
 
-    await pressControl('button', /first/);
+    await pressButton(/first/);
 
     expect(screen.getByLabelText('Payload content')).toHaveTextContent(/first/);
   });

@@ -2,8 +2,9 @@ import * as Clipboard from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { gzipSync } from 'fflate';
 
-import { openMessageDetails, pressControl } from '../../../dev/testing/openMessageDetails';
+import { openMessageDetails } from '../../../dev/testing/openMessageDetails';
 import { advanceTime } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl, typeText } from '../../../dev/testing/userActions';
 import { encodeText } from '../../services/payloads/textEncoding';
 import { LIGHT_COLORS } from '../theme/tokens';
 
@@ -14,9 +15,8 @@ const NESTED_JSON = '{"battery":87,"update":{"state":"idle","Battery":"low"}}';
 const LARGE_TEXT = `${'line of text\n'.repeat(90_000)}needle`;
 
 async function searchFor(text) {
-  await pressControl('button', 'Search payload');
-  fireEvent.changeText(screen.getByLabelText('Find in payload'), text);
-  await advanceTime(400);
+  await pressButton('Search payload');
+  await typeText('Find in payload', text);
 }
 
 describe('views', () => {
@@ -40,7 +40,7 @@ describe('views', () => {
     expect(screen.getByText('47 72 FC DF 65')).toBeVisible();
 
     await pressControl('radio', 'Text');
-    await pressControl('button', 'Encoding: UTF-8');
+    await pressButton('Encoding: UTF-8');
 
     expect(screen.getByText('Grüße')).toBeVisible();
   });
@@ -60,7 +60,7 @@ describe('views', () => {
 
   test('a collapsed node stays collapsed in the next message', async () => {
     const { deliverMessage } = await openMessageDetails([NESTED_JSON]);
-    await pressControl('button', /"update"/);
+    await pressButton(/"update"/);
 
     await deliverMessage('{"linkquality":9,"update":{"state":"updating"}}');
 
@@ -90,7 +90,7 @@ describe('copying', () => {
   ])('copies %s', async (_description, content, expectedText) => {
     await openMessageDetails([content]);
 
-    await pressControl('button', 'Copy payload');
+    await pressButton('Copy payload');
 
     expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(expectedText);
   });
@@ -110,10 +110,10 @@ describe('search', () => {
     await openMessageDetails([NESTED_JSON]);
     await searchFor('batt');
 
-    await pressControl('button', 'Previous match');
+    await pressButton('Previous match');
     expect(screen.getByText('2 of 2')).toBeVisible();
 
-    await pressControl('button', 'Next match');
+    await pressButton('Next match');
     expect(screen.getByText('1 of 2')).toBeVisible();
   });
 
@@ -128,7 +128,7 @@ describe('search', () => {
 
   test('opens the collapsed node that holds the match', async () => {
     await openMessageDetails([NESTED_JSON]);
-    await pressControl('button', 'Collapse all');
+    await pressButton('Collapse all');
     expect(screen.queryByText('"state": "idle",')).toBeNull();
 
     await searchFor('idle');
@@ -149,7 +149,7 @@ describe('a payload over 1 MB', () => {
     await openMessageDetails([LARGE_TEXT]);
     expect(screen.getByText('First 64 KB of 1.1 MB')).toBeVisible();
 
-    await pressControl('button', 'Load full');
+    await pressButton('Load full');
 
     expect(screen.queryByText('First 64 KB of 1.1 MB')).toBeNull();
   });
@@ -157,7 +157,7 @@ describe('a payload over 1 MB', () => {
   test('is copied whole', async () => {
     await openMessageDetails([LARGE_TEXT]);
 
-    await pressControl('button', 'Copy payload');
+    await pressButton('Copy payload');
 
     expect(Clipboard.setStringAsync.mock.lastCall[0]).toHaveLength(LARGE_TEXT.length);
   });
