@@ -1,15 +1,8 @@
+import { TOPIC_MESSAGES } from '../../services/brokers/brokerFormSchema';
 import { formatNumber } from '../../services/formatting';
-import type { PublishTopicProblem } from '../../services/mqtt/topicValidation';
 import type { JsonErrorCode } from '../../services/payloads/parseJson';
 import { MAX_MESSAGE_EXPIRY_SEC, type DraftProblem } from '../../services/publishing/buildMessage';
 import type { ConversionProblem } from '../../services/publishing/convertPayload';
-
-const TOPIC_MESSAGES: Record<PublishTopicProblem, string> = {
-  empty: 'Enter a topic',
-  tooLong: 'A topic can have up to 65,535 bytes',
-  forbiddenCharacter: 'A topic can’t contain control characters',
-  containsWildcard: 'A topic to publish to can’t contain + or #',
-};
 
 const JSON_MESSAGES: Record<JsonErrorCode, string> = {
   unexpectedEnd: 'the JSON is not finished',

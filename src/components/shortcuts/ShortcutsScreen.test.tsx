@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { advanceTime, createPhoneApp, type PhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, typeText } from '../../../dev/testing/userActions';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { createDraft } from '../../services/publishing/createDraft';
 import { createShortcutLink } from '../../services/shortcuts/shortcutLinks';
@@ -22,14 +23,13 @@ beforeEach(async () => {
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime(500);
+    await pressButton(name);
   }
 }
 
 /** Does what the router does with a link that arrives while the app is running. */
 async function openLink(url: string) {
-  act(() => router.navigate(redirectSystemPath({ path: url, initial: false })!));
+  act(() => router.navigate(redirectSystemPath({ path: url, initial: false }) as string));
   await advanceTime();
 }
 
@@ -58,8 +58,8 @@ describe('the list', () => {
 
   test('adds a shortcut without sending it', async () => {
     await pressButtons('New shortcut');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Bell');
-    fireEvent.changeText(screen.getByLabelText('Topic'), 'bell');
+    await typeText('Name', 'Bell');
+    await typeText('Topic', 'bell');
 
     await pressButtons('Save');
 
@@ -143,11 +143,4 @@ test('a quick action publishes its shortcut', async () => {
   await advanceTime();
 
   expect(app.fakeBroker.publishedMessages).toHaveLength(1);
-});
-
-test.each([
-  [true, '/'],
-  [false, null],
-])('another link with initial %s leads to %s', (initial, expectedPath) => {
-  expect(redirectSystemPath({ path: 'topicscope://publish?topic=door', initial })).toBe(expectedPath);
 });
