@@ -40,6 +40,9 @@ export function DraftEditor({ form, action, children }: DraftEditorProps): React
   function changeFields(fields: Partial<PublishDraft>): void {
     setIsCompletingTopic('topic' in fields);
     form.setFields(fields);
+    if (fields.payload !== undefined) {
+      editor.resetCursor(fields.payload, fields.mode ?? draft.mode);
+    }
   }
 
   function finishTopic(topic: string): void {

@@ -13,11 +13,16 @@ import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import type { PayloadEditor } from './usePayloadEditor';
 
+/** iOS reports a suppressed keyboard, and a hardware keyboard's toolbar, as a visible but low one. */
+const MIN_KEYBOARD_HEIGHT = 100;
+
 /** Takes the place of the system keyboard in hex mode, and yields to it while another field is edited. */
 export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
   const styles = useStyles();
   const reportFailure = useReportFailure();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useKeyboardState(
+    (state) => state.isVisible && state.height > MIN_KEYBOARD_HEIGHT,
+  );
   const { text, selection } = editor;
 
   function applyKey(edit: EditedText): void {

@@ -39,6 +39,8 @@ export function MessageComposer({
   const dialogs = useDialogs();
   const showToast = useToast();
   const [isSending, setIsSending] = useState(false);
+  // A reused publish gets a new editor, with a new cursor.
+  const [editorKey, setEditorKey] = useState(0);
   // State alone would let a second tap through before the next render.
   const isSendingRef = useRef(false);
   const hasUnsentInput = form.isModified && (draft.topic !== '' || draft.payload !== '');
@@ -76,6 +78,7 @@ export function MessageComposer({
     const question = { title: 'Replace this message?', message: UNSENT_MESSAGE, confirmLabel: 'Replace' };
     if (recentDraft && (!hasUnsentInput || (await dialogs.confirm(question)))) {
       form.loadDraft(recentDraft);
+      setEditorKey((key) => key + 1);
     }
   }
 
@@ -86,6 +89,7 @@ export function MessageComposer({
         <IconButton icon="bookmark-outline" label="Save as shortcut" onPress={saveShortcut} />
       </ScreenHeader>
       <DraftEditor
+        key={editorKey}
         form={form}
         action={{ label: 'Send', icon: 'paper-plane', isBusy: isSending, onPress: sendMessage }}
       >

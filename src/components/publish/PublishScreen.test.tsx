@@ -74,6 +74,15 @@ test('says why binary bytes cannot be edited as text', async () => {
   expect(screen.getByText(/These bytes are not text/)).toBeOnTheScreen();
 });
 
+test('continues at the end of the bytes after a switch to hex', async () => {
+  await openPublish({ topic: 'frame', payload: 'hi' });
+
+  await pressControl('tab', 'Hex');
+  await pressButton('F');
+
+  expect(screen.getByLabelText('Payload')).toHaveDisplayValue('68 69 F');
+});
+
 test('builds a command from suggestions alone', async () => {
   const fakeBroker = await openPublish();
   fakeBroker.deliverMessage('lamp', '{"state":"ON","color":{"x":0.3}}');
