@@ -1,13 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressText } from '../../../dev/testing/userActions';
 import { getBrokerHref } from '../navigation/routes';
 
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(500);
-}
-
+/** Jest's window has the size of a tablet, so the sidebar is always shown. */
 async function openSidebar({ favorites = [] as string[], recents = [] as string[] } = {}) {
   const app = await createPhoneApp();
   const broker = await app.addConnectedBroker({ name: 'Home' });
@@ -16,8 +13,6 @@ async function openSidebar({ favorites = [] as string[], recents = [] as string[
   await addFavorites(favorites.map((path) => ({ brokerId: broker.id, path })));
   for (const path of recents) await recordRecent({ brokerId: broker.id, path });
   await renderApp(app, getBrokerHref(broker.id));
-  fireEvent.press(screen.getByRole('button', { name: 'Broker actions' }));
-  await pressText('Favorites and recents');
   return { app, broker };
 }
 

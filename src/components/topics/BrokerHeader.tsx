@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../services/formatting';
 import type { Broker } from '../../types/broker';
@@ -15,12 +15,13 @@ import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { FavoriteButton } from './FavoriteButton';
 import { useBrokerMenu } from './useBrokerMenu';
+import { useTreePaneWidth } from './useTreePaneWidth';
 
 /** Below this width, in points at the default text size, the message rate stands for "Connected". */
 const MIN_FULL_SUBTITLE_WIDTH = 380;
 
 export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPath }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const paneWidth = useTreePaneWidth();
   const connection = useConnectionState(broker.id);
   const isConnected = connection.status === 'connected';
   const { label: statusLabel, tone } = useStatusLabel(connection);
@@ -34,7 +35,7 @@ export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPat
   function getSubtitle(): string {
     if (isPaused) return `Paused · ${formatNumber(pausedMessageCount)} new`;
     if (!isConnected) return statusLabel;
-    return width / fontScale < MIN_FULL_SUBTITLE_WIDTH ? messageRate : `${statusLabel} · ${messageRate}`;
+    return paneWidth < MIN_FULL_SUBTITLE_WIDTH ? messageRate : `${statusLabel} · ${messageRate}`;
   }
 
   return (

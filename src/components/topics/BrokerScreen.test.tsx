@@ -2,6 +2,7 @@ import * as Clipboard from 'expo-clipboard';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressText } from '../../../dev/testing/userActions';
 import type { BranchPath } from '../../types/topics';
 import { getBrokerHref } from '../navigation/routes';
 
@@ -17,16 +18,6 @@ async function openTree(topics: string[], path: BranchPath = null) {
     await advanceTime();
   }
   return { app, broker, receiveMessage };
-}
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(500);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 function getRowIndex(row: ReturnType<typeof screen.getByTestId>): number {
@@ -144,6 +135,13 @@ describe('navigation', () => {
 
     expect(screen).toHavePathname('/');
   });
+});
+
+test('offers no Devices tab without a Zigbee2MQTT bridge', async () => {
+  await openTree(['lamp']);
+
+  expect(screen.queryByRole('tab', { name: 'Devices' })).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Topics' })).toBeSelected();
 });
 
 describe('sorting', () => {

@@ -66,5 +66,5 @@ export function BrokerScreen({ brokerId, path, tab, topic, messageId }: BrokerSc
 
 const useStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  detailsPane: { flex: 1.1, borderLeftColor: colors.border, borderLeftWidth: 1 },
+  detailsPane: { flex: 1, borderLeftColor: colors.border, borderLeftWidth: 1 },
 }));

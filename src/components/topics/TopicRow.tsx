@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatCount, formatNumber } from '../../services/formatting';
 import { formatSegment } from '../../services/topics/formatTopic';
@@ -16,6 +16,7 @@ import { ChangeTint } from './ChangeTint';
 import { TopicPreview } from './TopicPreview';
 import { useTopicActions } from './useTopicActions';
 import { useTopicSummary } from './useTopicReader';
+import { useTreePaneWidth } from './useTreePaneWidth';
 
 /** Below this width, in points at the default text size, the counts get a line of their own. */
 const MIN_INLINE_COUNTS_WIDTH = 340;
@@ -51,7 +52,7 @@ export const TopicRow = memo(function TopicRow({
   onOpenTopic,
 }: TopicRowProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const paneWidth = useTreePaneWidth();
   const summary = useTopicSummary(brokerId, path);
   const { isFavorite, actionProps } = useTopicActions({ brokerId, path });
 
@@ -73,7 +74,7 @@ export const TopicRow = memo(function TopicRow({
       <ChangeTint key={path} messageId={newestMessage?.id} />
       {isSelected && <View style={styles.selectionMark} />}
       <View style={styles.lines}>
-        <View style={width / fontScale >= MIN_INLINE_COUNTS_WIDTH && styles.inlineHeading}>
+        <View style={paneWidth >= MIN_INLINE_COUNTS_WIDTH && styles.inlineHeading}>
           <View style={styles.title}>
             <AppText
               variant="bodyStrong"

@@ -13,7 +13,10 @@ function subscribeToNothing(): () => void {
  * Returns `selectValue` of the broker's current reader, which must be stable for an unchanged tree. A
  * covered screen stays mounted, so it follows the tree only while it is visible.
  */
-export function useReaderSelection<Value>(brokerId: string, selectValue: (reader: TopicReader) => Value): Value {
+export function useReaderSelection<Value>(
+  brokerId: string,
+  selectValue: (reader: TopicReader) => Value,
+): Value {
   const { topicStore } = useAppStores();
   const isVisible = useIsScreenVisible();
   return useSyncExternalStore(isVisible ? topicStore.subscribe : subscribeToNothing, () => {
