@@ -9,6 +9,7 @@ async function openSidebar({ favorites = [] as string[], recents = [] as string[
   const app = await createPhoneApp();
   const broker = await app.addConnectedBroker({ name: 'Home' });
   app.fakeBroker.deliverMessage('house/lamp', 'ON');
+  await advanceTime();
   const { addFavorites, recordRecent } = app.stores.bookmarkStore.getState();
   await addFavorites(favorites.map((path) => ({ brokerId: broker.id, path })));
   for (const path of recents) await recordRecent({ brokerId: broker.id, path });
