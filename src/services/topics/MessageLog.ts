@@ -41,7 +41,9 @@ export class MessageLog {
   private topicEvictionIndexes = [0, 0, 0];
 
   appendMessage(node: TopicNode, message: Message): LogEntry {
-    const entry: LogEntry = { id: message.id, node, message, nextEntry: undefined };
+    const { id, payload, properties } = message;
+    const byteCount = payload.length + (properties === undefined ? 0 : getPropertiesByteCount(properties));
+    const entry: LogEntry = { id, node, message, byteCount, nextEntry: undefined };
     const previousEntry = node.latestEntry;
     if (previousEntry === undefined) {
       node.oldestEntry = entry;
@@ -53,23 +55,20 @@ export class MessageLog {
     node.storedMessageCount += 1;
     this.entries.push(entry);
     this.messageCount += 1;
-    this.byteCount += message.payload.length;
-    if (message.properties !== undefined) this.byteCount += getPropertiesByteCount(message.properties);
+    this.byteCount += byteCount;
     return entry;
   }
 
   dropOldestMessage(node: TopicNode): void {
     const entry = node.oldestEntry;
     if (entry?.message === undefined) return;
-    const { payload, properties } = entry.message;
     node.oldestEntry = entry.nextEntry;
     if (entry.nextEntry === undefined) node.latestEntry = undefined;
     node.storedMessageCount -= 1;
     entry.message = undefined;
     entry.nextEntry = undefined;
     this.messageCount -= 1;
-    this.byteCount -= payload.length;
-    if (properties !== undefined) this.byteCount -= getPropertiesByteCount(properties);
+    this.byteCount -= entry.byteCount;
 
     const droppedCount = this.entries.length - this.messageCount;
     if (droppedCount > this.messageCount && droppedCount >= MIN_COMPACTION_ENTRY_COUNT) this.compactEntries();

@@ -7,6 +7,8 @@ export interface LogEntry {
   readonly node: TopicNode;
   /** `undefined` once the message is dropped. */
   message: Message | undefined;
+  /** What the message counts toward the byte limit. Kept here so that a drop does not load the message. */
+  readonly byteCount: number;
   /** The next newer entry of the same topic. */
   nextEntry: LogEntry | undefined;
 }
@@ -37,23 +39,24 @@ export interface TopicNode {
   latestBranchEntry: LogEntry | undefined;
 }
 
+/** Hermes stores an object's first five properties inline, so those of the hot path come first. */
 export function createTopicNode(path: string): TopicNode {
   return {
-    path,
     parent: undefined,
+    branchMessageCount: 0,
+    latestBranchEntry: undefined,
+    oldestEntry: undefined,
+    storedMessageCount: 0,
+    path,
     children: undefined,
     nameOrder: undefined,
-    oldestEntry: undefined,
     latestEntry: undefined,
-    storedMessageCount: 0,
     messageCount: 0,
     isRetained: false,
     connectionNumber: 0,
     hasUnsavedChange: false,
     isInDatabase: false,
     branchTopicCount: 0,
-    branchMessageCount: 0,
-    latestBranchEntry: undefined,
   };
 }
 
