@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { openMessageDetails, pressControl } from '../../../dev/testing/openMessageDetails';
+import { openMessageDetails } from '../../../dev/testing/openMessageDetails';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const openChanges = (...contents) => openMessageDetails(contents, { tab: 'changes' });
 
@@ -40,7 +41,7 @@ test.each([
 test('explains that the oldest message has nothing to compare with', async () => {
   await openChanges('1', '2');
 
-  await pressControl('button', 'Older');
+  await pressButton('Older');
 
   expect(screen.getByText('Nothing to compare')).toBeVisible();
 });
@@ -48,7 +49,7 @@ test('explains that the oldest message has nothing to compare with', async () =>
 test('compares a large payload on request', async () => {
   await openChanges(`[1]${' '.repeat(100_000)}`, '[2]');
 
-  await pressControl('button', 'Compare');
+  await pressButton('Compare');
 
   expect(screen.getByLabelText('[0] changed from 1 to 2')).toBeVisible();
 });

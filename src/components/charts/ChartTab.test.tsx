@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { openMessageDetails, pressControl } from '../../../dev/testing/openMessageDetails';
+import { openMessageDetails } from '../../../dev/testing/openMessageDetails';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const openChart = (...contents) => openMessageDetails(contents, { tab: 'chart' });
 const getChartLabels = () => screen.getAllByRole('slider').map(({ props }) => props['aria-label']);
@@ -26,7 +27,7 @@ test('expands the first two values that vary', async () => {
 test('expands a value on a press', async () => {
   await openChart('{"a":1,"b":1,"c":1}');
 
-  await pressControl('button', /^c/);
+  await pressButton(/^c/);
 
   expect(getChartLabels()).toContain('Chart of c');
 });

@@ -15,6 +15,9 @@ import { Sparkline } from './Sparkline';
 
 const SWITCH_CHART_HEIGHT = 52;
 
+/** A longer value is set smaller, so that a 64-bit integer fits one line of a small phone. */
+const MAX_LARGE_TEXT_LENGTH = 14;
+
 interface SeriesItemProps {
   series: ChartSeries;
   onToggle: () => void;
@@ -39,6 +42,7 @@ function describeRange({ points, isSwitch }: ChartSeries): string {
 export function ExpandedSeries({ series, onToggle }: SeriesItemProps): ReactNode {
   const { points, isSwitch } = series;
   const label = formatJsonPath(series.path);
+  const latestText = formatSeriesPoint(series, points[points.length - 1]);
   return (
     <>
       <Touchable aria-expanded onPress={onToggle} style={styles.header}>
@@ -51,8 +55,13 @@ export function ExpandedSeries({ series, onToggle }: SeriesItemProps): ReactNode
           </AppText>
         </View>
         <View style={styles.valueLine}>
-          <AppText variant="subtitle" isTabular numberOfLines={2} style={styles.stretched}>
-            {formatSeriesPoint(series, points[points.length - 1])}
+          <AppText
+            variant={latestText.length > MAX_LARGE_TEXT_LENGTH ? 'heading' : 'subtitle'}
+            isTabular
+            numberOfLines={2}
+            style={styles.stretched}
+          >
+            {latestText}
           </AppText>
           <Icon name="chevron-up" size={16} />
         </View>
@@ -108,6 +117,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_PADDING,
     paddingVertical: SPACING.xs,
   },
-  stretched: { flex: 1 },
+  stretched: { flex: 1, minWidth: 0 },
   rowValue: { minWidth: 56, maxWidth: '40%', textAlign: 'right' },
 });

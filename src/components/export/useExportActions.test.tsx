@@ -1,17 +1,18 @@
 import { screen } from 'expo-router/testing-library';
 
-import { openMessageDetails, pressControl } from '../../../dev/testing/openMessageDetails';
+import { openMessageDetails } from '../../../dev/testing/openMessageDetails';
+import { pressButton } from '../../../dev/testing/userActions';
 
 async function openMenu(...contents) {
   const { app } = await openMessageDetails(contents);
-  await pressControl('button', 'Message menu');
+  await pressButton('Message menu');
   return app;
 }
 
 test('shares the payload that is shown', async () => {
   const { device } = await openMenu('OFF', 'ON');
 
-  await pressControl('button', 'Export payload');
+  await pressButton('Export payload');
 
   expect(device.sharedFiles.map(({ bytes }) => bytes.toString())).toEqual(['ON']);
 });
@@ -19,8 +20,8 @@ test('shares the payload that is shown', async () => {
 test('shares the history in the chosen format', async () => {
   const { device } = await openMenu('OFF', 'ON');
 
-  await pressControl('button', 'Export history');
-  await pressControl('button', /^CSV/);
+  await pressButton('Export history');
+  await pressButton(/^CSV/);
 
   expect(device.sharedFiles[0].bytes.toString()).toMatch(/,OFF\r\n.*,ON\r\n$/);
 });
@@ -35,7 +36,7 @@ test('reports a failed export', async () => {
   const { dependencies } = await openMenu('ON');
   jest.spyOn(dependencies.fileExchange, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
 
-  await pressControl('button', 'Export payload');
+  await pressButton('Export payload');
 
   expect(screen.getByText(/Could not export/)).toBeOnTheScreen();
 });
