@@ -44,7 +44,7 @@ export async function createPhoneApp(overrides: Partial<AppDependencies> = {}) {
   });
 }
 
-/** Renders the real routes, and opens `href` over the broker list. */
+/** Renders the real routes, and opens `href` over the broker list. It drops pending timers: advance time first. */
 export async function renderApp({ dependencies, stores }: PhoneApp, href?: Href) {
   const context = { dependencies, stores };
   renderRouter('./src/app', {

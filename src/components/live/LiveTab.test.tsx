@@ -8,6 +8,7 @@ beforeEach(async () => {
   const app = await createPhoneApp();
   const broker = await app.addConnectedBroker();
   app.fakeBroker.deliverMessage('home/hall/temperature', '21');
+  await advanceTime();
   await renderApp(app, getBrokerHref(broker.id, { tab: 'live' }));
   await advanceTime(500);
 });

@@ -9,6 +9,7 @@ async function searchFor(text) {
   await app.addConnectedBroker();
   app.fakeBroker.deliverMessage('home/lamp', '{"state":"ON"}');
   app.fakeBroker.deliverMessage('log', 'Lamp replaced');
+  await advanceTime();
   await renderApp(app, getSearchHref());
   await typeText('Search', text);
   await advanceTime();

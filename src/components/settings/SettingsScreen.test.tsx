@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import licenses from '../../../assets/licenses.json';
 import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
@@ -32,9 +32,7 @@ test('clears the stored messages after a confirmation', async () => {
 });
 
 test('exports no password', async () => {
-  await app.stores.brokerStore
-    .getState()
-    .saveBroker({ brokerId: broker.id, settings: broker, password: 'correct horse' });
+  await act(() => app.addBroker({ name: 'Office' }, 'correct horse'));
 
   await pressButton('Export brokers');
 
