@@ -55,7 +55,7 @@ export class MqttConnection {
     this.isVersion5 = mqttVersion === '5';
     this.decodeControlPacket = createControlPacketDecoder(mqttVersion);
     this.channel = new PacketChannel(context.socket, {
-      onPacket: (packet, receivedAt) => this.handlePacket(packet, receivedAt),
+      onPacket: this.handlePacket,
       onFailure: (failure) => this.fail(failure),
     });
     const { timeoutMs } = transport;
@@ -81,24 +81,26 @@ export class MqttConnection {
     await this.channel.closeGracefully(packet);
   }
 
-  private handlePacket(packet: RawPacket, receivedAt: number): void {
+  private readonly handlePacket = (packet: RawPacket): void => {
+    const { channel } = this;
+    if (!channel.isOpen) return;
     if (packet.bytes[packet.start] >> 4 !== PUBLISH_PACKET_TYPE) {
       this.handleControlPacket(this.decodeControlPacket(packet));
       return;
     }
 
     const { events, session } = this.context;
-    const message = decodePublish(packet, this.isVersion5, receivedAt);
+    const message = decodePublish(packet, this.isVersion5, channel.sliceReceivedAt);
     if (message.qos === 1) {
-      this.channel.queueAcknowledgement(PUBACK, readPublishPacketId(packet));
+      channel.queueAcknowledgement(PUBACK, readPublishPacketId(packet));
     } else if (message.qos === 2) {
       const packetId = readPublishPacketId(packet);
-      this.channel.queueAcknowledgement(PUBREC, packetId);
+      channel.queueAcknowledgement(PUBREC, packetId);
       if (session.unreleasedPacketIds.has(packetId)) return;
       session.unreleasedPacketIds.add(packetId);
     }
     events.emit('message', message);
-  }
+  };
 
   private handleControlPacket(packet: Packet): void {
     // The channel has checked that the first packet is a CONNACK.

@@ -26,7 +26,7 @@ export const PUBREL = 0x62;
 export const PUBCOMP = 0x70;
 
 export interface PacketChannelHandlers {
-  onPacket(packet: RawPacket, receivedAt: number): void;
+  onPacket(packet: RawPacket): void;
   /** Called at most once, and not after `close` or `closeGracefully`. */
   onFailure(failure: ConnectionFailure): void;
 }
@@ -35,10 +35,12 @@ export interface PacketChannelHandlers {
 export class PacketChannel {
   /** Rises whenever data arrives. */
   receivedChunkCount = 0;
-  private isOpen = true;
+  /** Epoch milliseconds for the packets that are being handled. */
+  sliceReceivedAt = 0;
+  /** Once false, `onPacket` may still get the rest of the current slice. */
+  isOpen = true;
   private readonly closed = new Deferred<void>();
   private readonly splitter: PacketSplitter;
-  private sliceReceivedAt = 0;
   private busySince = 0;
   private lastHandledAt = 0;
   private acknowledgementBytes: number[] = [];
@@ -49,9 +51,7 @@ export class PacketChannel {
     private readonly socket: ByteSocket,
     private readonly handlers: PacketChannelHandlers,
   ) {
-    this.splitter = new PacketSplitter((packet) => {
-      if (this.isOpen) handlers.onPacket(packet, this.sliceReceivedAt);
-    });
+    this.splitter = new PacketSplitter(handlers.onPacket);
     this.runReadLoop().catch((error) => this.fail(error));
   }
 
