@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { emulateFontScale } from './emulateFontScale';
+
 const PHONE_INSETS = { top: 47, bottom: 34 };
 const TABLET_INSETS = { top: 24, bottom: 20 };
 
@@ -9,8 +11,13 @@ const DEVICES = [
   { name: 'tablet-landscape', viewport: { width: 1194, height: 834 }, insets: TABLET_INSETS },
   { name: 'tablet-portrait', viewport: { width: 834, height: 1194 }, insets: TABLET_INSETS },
   { name: 'small-phone', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { name: 'phone-landscape', viewport: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
+  { name: 'large-text', viewport: { width: 375, height: 812 }, insets: PHONE_INSETS, fontScale: 2 },
   { name: 'phone', viewport: { width: 390, height: 844 }, insets: PHONE_INSETS },
 ];
+
+/** Text in a row shrinks by default in CSS, but not in Yoga, where it pushes its neighbors out. */
+const YOGA_TEXT_STYLE = ':where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: 100% }';
 
 /** Covers a resize, a sheet's transition and a list's measurement. */
 const SETTLE_DELAY_MS = 400;
@@ -49,6 +56,7 @@ async function findSmallTargets(page: Page) {
 export async function captureScreen(page: Page, name: string) {
   const session = await page.context().newCDPSession(page);
   const deviceNames = process.env.DEVICES?.split(',');
+  await page.addStyleTag({ content: YOGA_TEXT_STYLE });
 
   for (const device of DEVICES.filter((candidate) => deviceNames?.includes(candidate.name) ?? true)) {
     await page.setViewportSize(device.viewport);
@@ -56,11 +64,13 @@ export async function captureScreen(page: Page, name: string) {
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      if (device.fontScale) await emulateFontScale(page, device.fontScale);
       await page.screenshot({ path: `screenshots/${device.name}/${name}-${colorScheme}.png` });
       if (device.name === 'phone') {
         expect.soft(await findSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
       }
     }
+    if (device.fontScale) await emulateFontScale(page, 1);
   }
   expect.soft(await findSmallTargets(page), `targets under ${MIN_TOUCH_SIZE} pt on ${name}`).toEqual([]);
 }
