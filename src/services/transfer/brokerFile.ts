@@ -23,7 +23,7 @@ const brokerEntrySchema = z.object({
 
 const headerSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  version: z.int(),
+  version: z.coerce.number(),
   brokers: z.array(z.unknown()),
 });
 
