@@ -98,6 +98,14 @@ test.each([-7, -3, -1, 0, 1])(
   },
 );
 
+test('does not report the history complete in the middle of a large payload', () => {
+  const search = createSearch(createTopicReader([{ text: 'x'.repeat(4 * WINDOW_BYTE_COUNT) }]), 'lamp');
+
+  search.runStep();
+
+  expect(search.isHistoryComplete).toBe(false);
+});
+
 test('reads a new message without reading the history again', () => {
   const tree = new TopicTree();
   tree.addMessage(createMessage({ topic: 'lamp/1' }));

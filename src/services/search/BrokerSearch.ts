@@ -11,6 +11,8 @@ const STEP_BYTE_COUNT = 32_768;
 
 /** One query over one broker. It reads each message once, in short steps, and follows new messages. */
 export class BrokerSearch {
+  /** True once every message that was stored at the start has been scanned. */
+  isHistoryComplete = false;
   private readonly cursor: MessageCursor;
   private readonly matcher: MessageMatcher;
   private readonly matchIndex: MatchIndex;
@@ -30,10 +32,6 @@ export class BrokerSearch {
     this.matchIndex = new MatchIndex(brokerId);
   }
 
-  get isHistoryComplete(): boolean {
-    return this.cursor.isHistoryComplete;
-  }
-
   setReader(reader: TopicReader): void {
     if (reader !== this.reader) {
       this.matchIndex.pruneTopics(reader, reader.getTopicChanges(this.reader));
@@ -44,6 +42,7 @@ export class BrokerSearch {
   /** Scans about `STEP_BYTE_COUNT` bytes. Returns false when there is nothing left to scan. */
   runStep(): boolean {
     if (this.batchIndex === this.batch.length) {
+      this.isHistoryComplete = this.cursor.isHistoryComplete;
       const newMessages = this.cursor.takeNewMessages(this.reader, BATCH_MESSAGE_COUNT);
       this.batch = newMessages.concat(this.cursor.takeOldMessages(this.reader, BATCH_MESSAGE_COUNT));
       this.batchIndex = 0;
@@ -61,7 +60,7 @@ export class BrokerSearch {
       byteCount += payloadByteCount;
       this.batchIndex += 1;
     }
-    return batch.length > 0;
+    return batch.length > 0 || !this.isHistoryComplete;
   }
 
   getResults(maxCount: number): SearchResult[] {

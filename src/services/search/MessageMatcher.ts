@@ -1,5 +1,5 @@
 import type { Message } from '../../types/topics';
-import { findTextMatches, foldCase, type SearchQuery } from '../payloads/searchQuery';
+import { foldCase, type SearchQuery } from '../payloads/searchQuery';
 import { decodeLatin1, decodeTextPayload, encodeText } from '../payloads/textEncoding';
 
 /** No topic holds this character (MQTT 5, section 1.5.4). */
@@ -12,7 +12,7 @@ function createSearchText({ topic, payload }: Message): string {
 
 /** Rules out most messages with one native substring search on their cached lowercase text. */
 export class MessageMatcher {
-  /** Every form that the query can take in a text or binary payload. */
+  /** The lowercase query, then every other form that it can take in a text or binary payload. */
   private readonly patterns: string[];
   /** True when a pattern in the cached text proves a match, so the payload need not be decoded again. */
   readonly isCacheConclusive: boolean;
@@ -41,7 +41,8 @@ export class MessageMatcher {
   }
 
   matchesTopic(topic: string): boolean {
-    return findTextMatches(topic, { ...this.query, bytes: undefined }, 1).length > 0;
+    const { text, matchCase } = this.query;
+    return matchCase ? topic.includes(text) : foldCase(topic).includes(this.patterns[0]);
   }
 
   private includesPattern(text: string, startIndex: number): boolean {
