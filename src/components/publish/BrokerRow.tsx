@@ -51,7 +51,7 @@ export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   value: {
-    maxWidth: '55%',
+    maxWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

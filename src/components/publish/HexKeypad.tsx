@@ -1,6 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { deleteHex, type EditedText, insertHex } from '../../services/publishing/hexEditing';
@@ -16,6 +16,31 @@ import type { PayloadEditor } from './usePayloadEditor';
 /** iOS reports a suppressed keyboard, and a hardware keyboard's toolbar, as a visible but low one. */
 const MIN_KEYBOARD_HEIGHT = 100;
 
+/** In a lower window the keypad can cover the editor. */
+const MIN_UNCOVERED_WINDOW_HEIGHT = 760;
+const ECHO_LENGTH_BEFORE_CURSOR = 20;
+const ECHO_LENGTH_AFTER_CURSOR = 6;
+
+/** Repeats the digits around the cursor. */
+function CursorEcho({ text, offset }: { text: string; offset: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppText
+      aria-hidden
+      variant="mono"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      style={styles.echo}
+    >
+      {text.slice(Math.max(0, offset - ECHO_LENGTH_BEFORE_CURSOR), offset)}
+      <AppText variant="monoStrong" color="accent">
+        |
+      </AppText>
+      {text.slice(offset, offset + ECHO_LENGTH_AFTER_CURSOR)}
+    </AppText>
+  );
+}
+
 /** Takes the place of the system keyboard in hex mode, and yields to it while another field is edited. */
 export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
   const styles = useStyles();
@@ -23,6 +48,7 @@ export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
   const isKeyboardVisible = useKeyboardState(
     (state) => state.isVisible && state.height > MIN_KEYBOARD_HEIGHT,
   );
+  const hasEcho = useWindowDimensions().height < MIN_UNCOVERED_WINDOW_HEIGHT;
   const { text, selection } = editor;
 
   function applyKey(edit: EditedText): void {
@@ -58,6 +84,7 @@ export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
     <View style={styles.keypad}>
       {!isKeyboardVisible && (
         <View role="toolbar" aria-label="Hex keypad" style={styles.rows}>
+          {hasEcho && <CursorEcho text={text} offset={selection.end} />}
           <View style={styles.row}>{renderDigits('123ABC')}</View>
           <View style={styles.row}>{renderDigits('456DEF')}</View>
           <View style={styles.row}>
@@ -87,6 +114,7 @@ export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   keypad: { paddingTop: 10 },
   rows: { gap: SPACING.xs, paddingBottom: 10 },
+  echo: { marginTop: -SPACING.xs, textAlign: 'center' },
   row: { flexDirection: 'row', gap: SPACING.xs },
   key: {
     flex: 1,

@@ -44,7 +44,10 @@ export function MessageComposer({
   // State alone would let a second tap through before the next render.
   const isSendingRef = useRef(false);
   const hasUnsentInput = form.isModified && (draft.topic !== '' || draft.payload !== '');
-  useDiscardGuard(hasUnsentInput, { title: 'Discard this message?', message: UNSENT_MESSAGE });
+  useDiscardGuard(hasUnsentInput, {
+    title: 'Discard this message?',
+    message: isSending ? 'It is being sent, and may still arrive after you leave.' : UNSENT_MESSAGE,
+  });
 
   async function sendMessage(): Promise<void> {
     if (isSendingRef.current) {

@@ -70,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: ROW_PADDING,
+    paddingVertical: 6,
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },

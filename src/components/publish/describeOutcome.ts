@@ -18,7 +18,9 @@ export function describeOutcome(outcome: PublishOutcome, broker: Broker | undefi
     return describeFailure(outcome.failure, broker);
   }
   const detail =
-    outcome.result === 'sent' ? `The message went out to ${broker.name}.` : `${broker.name} has the message.`;
+    outcome.result === 'sent'
+      ? `The message went out to ${broker.name}.`
+      : `${broker.name} confirmed the message.`;
   return { title: RESULT_TITLES[outcome.result], detail };
 }
 

@@ -9,7 +9,7 @@ import { useAppStore, useDependencies } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
 import { useReportFailure } from '../dialogs/useToast';
 import { goBack } from '../navigation/goBack';
-import { getPublishHref } from '../navigation/routes';
+import { getBrokerEditorHref, getPublishHref } from '../navigation/routes';
 import { describeOutcome } from '../publish/describeOutcome';
 import { SPACING } from '../theme/tokens';
 import { BottomBar } from '../ui/BottomBar';
@@ -24,6 +24,30 @@ import { TemplateSummary } from './TemplateSummary';
 interface OpeningProps extends ShortcutCallbacks {
   /** Identifies one opening of the link. It publishes at most once without a tap. */
   openingId: string;
+}
+
+/** Failures that a change to the message can mend. For the others, the broker's settings are at fault. */
+const MESSAGE_FAILURE_CODES = ['publishRefused', 'packetTooLarge', 'qosNotSupported', 'retainNotSupported'];
+
+function EditButton({
+  template,
+  outcome,
+}: {
+  template: PublishTemplate;
+  outcome: PublishOutcome;
+}): ReactNode {
+  const isBrokerFailure =
+    outcome.status === 'failed' && !MESSAGE_FAILURE_CODES.includes(outcome.failure.code);
+  const href = isBrokerFailure
+    ? getBrokerEditorHref(template.brokerId)
+    : getPublishHref({ templateId: template.id });
+  return (
+    <Button
+      label={isBrokerFailure ? 'Edit broker' : 'Edit shortcut'}
+      variant="neutral"
+      onPress={() => router.push(href)}
+    />
+  );
 }
 
 function ShortcutResult({
@@ -101,11 +125,7 @@ function ShortcutResult({
           <Button label="Done" onPress={goBack} style={styles.button} />
         ) : (
           <>
-            <Button
-              label="Edit"
-              variant="neutral"
-              onPress={() => router.push(getPublishHref({ templateId: template.id }))}
-            />
+            <EditButton template={template} outcome={run} />
             <Button label="Try again" icon="refresh" onPress={retryShortcut} style={styles.button} />
           </>
         )}

@@ -120,6 +120,15 @@ describe('a link', () => {
     expect(app.fakeBroker.publishedMessages).toHaveLength(1);
   });
 
+  test("leads to the broker's settings after a refused connection", async () => {
+    app.fakeBroker.refuseConnect();
+    await openLink(link);
+
+    await pressButtons('Edit broker');
+
+    expect(screen).toHavePathname('/broker-editor');
+  });
+
   test('sends nothing later when the network returns', async () => {
     app.device.setNetworkType('none');
     await openLink(link);

@@ -1,4 +1,4 @@
-import { deleteHex, insertHex, regroupHex } from './hexEditing';
+import { deleteHex, getAsciiPreview, insertHex, regroupHex } from './hexEditing';
 
 test('groups digits into uppercase pairs as they are typed', () => {
   expect(regroupHex('abc', '')).toEqual({ text: 'AB C', cursorOffset: 4 });
@@ -22,4 +22,8 @@ test('deletes the digit before a space', () => {
 
 test('deletes only the selection when there is one', () => {
   expect(deleteHex('AB CD EF', { start: 3, end: 5 }).text).toBe('AB EF');
+});
+
+test('previews the complete pairs as ASCII, with a dot for an unprintable byte', () => {
+  expect(getAsciiPreview('48 69 00 FF 4')).toBe('Hi..');
 });
