@@ -6,6 +6,7 @@ import type { Broker } from '../../types/broker';
 import { useAppStores } from '../app/useAppStore';
 import { useConnectionState } from '../connection/useConnectionState';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { useIsPaused } from '../topics/useTopicReader';
 import { AppText } from '../ui/AppText';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -30,6 +31,7 @@ export function BrokerCard({ broker, onMenuPress, ...pressProps }: BrokerCardPro
   const { connectionStore } = useAppStores();
   const connection = useConnectionState(broker.id);
   const statusLabel = useStatusLabel(connection);
+  const isPaused = useIsPaused(broker.id);
   const isOn = connection.status !== 'disconnected' && connection.status !== 'failed';
 
   function setConnected(shouldConnect: boolean): void {
@@ -66,6 +68,7 @@ export function BrokerCard({ broker, onMenuPress, ...pressProps }: BrokerCardPro
           <View style={styles.badges}>
             <BadgeRow>
               <Badge {...statusLabel} />
+              {isPaused && <Badge label="Paused" tone="accent" icon="pause" />}
               <Badge label={`MQTT ${broker.mqttVersion}`} />
               <SecurityBadge broker={broker} />
             </BadgeRow>

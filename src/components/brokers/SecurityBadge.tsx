@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { BrokerSettings } from '../../types/broker';
+import { SPACING } from '../theme/tokens';
 import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
 
 export function isUnverified({ tls, validation }: BrokerSettings): boolean {
   return tls && validation === 'insecure';
@@ -10,6 +13,17 @@ export function isUnverified({ tls, validation }: BrokerSettings): boolean {
 /** The red lock of a broker whose certificate is not checked. Renders nothing for any other broker. */
 export function UnverifiedBadge({ broker }: { broker: BrokerSettings }): ReactNode {
   return isUnverified(broker) && <Badge label="Unverified" tone="error" icon="lock-open" />;
+}
+
+/** The red lock without its label, for a header or a row. */
+export function UnverifiedLock({ broker, size = 18 }: { broker: BrokerSettings; size?: number }): ReactNode {
+  return (
+    isUnverified(broker) && (
+      <View accessible role="img" aria-label="Unverified certificate" style={styles.lock}>
+        <Icon name="lock-open" size={size} color="error" />
+      </View>
+    )
+  );
 }
 
 export function SecurityBadge({ broker }: { broker: BrokerSettings }): ReactNode {
@@ -23,3 +37,5 @@ export function SecurityBadge({ broker }: { broker: BrokerSettings }): ReactNode
     <Badge label={isWebSocket ? 'WebSocket' : 'TCP'} />
   );
 }
+
+const styles = StyleSheet.create({ lock: { paddingHorizontal: SPACING.xs } });

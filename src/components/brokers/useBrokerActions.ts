@@ -37,6 +37,16 @@ export function useBrokerActions(broker: Broker): BrokerActions {
     }
   }
 
+  function openBroker(): void {
+    const { connections, connect } = stores.connectionStore.getState();
+    const isDisconnected = (connections[broker.id]?.status ?? 'disconnected') === 'disconnected';
+    // Without stored topics, the screen would offer nothing but a Connect button.
+    if (isDisconnected && stores.topicStore.getState().getLiveReader(broker.id).topicCount === 0) {
+      connect(broker.id);
+    }
+    router.push(getBrokerHref(broker.id));
+  }
+
   function moveTo(targetIndex: number): void {
     reportFailure(moveBroker(index, targetIndex), 'Could not save the new order');
   }
@@ -61,7 +71,7 @@ export function useBrokerActions(broker: Broker): BrokerActions {
   const moveDownItem: MenuItem = { label: 'Move down', icon: 'arrow-down', onPress: () => moveTo(index + 1) };
 
   return {
-    openBroker: () => router.push(getBrokerHref(broker.id)),
+    openBroker,
     swipeItems: [editItem, duplicateItem, deleteItem],
     menuItems: [
       editItem,

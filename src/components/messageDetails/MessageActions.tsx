@@ -7,6 +7,7 @@ import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { HistoryStepper } from './HistoryStepper';
 import type { MessageSelection } from './useMessageSelection';
+import { useOpenDevice } from './useOpenDevice';
 
 /** Below this width, the words beside the Older and Newer arrows do not fit. */
 const MIN_LABELED_STEPPER_WIDTH = 370;
@@ -21,7 +22,7 @@ interface MessageActionsProps {
   isCompact: boolean;
 }
 
-/** The bottom bar: Older, Newer and "Publish to this topic". */
+/** The bottom bar: Older, Newer, "Publish to this topic" and, for a Zigbee device's state, its controls. */
 export function MessageActions({
   brokerId,
   topic,
@@ -30,6 +31,7 @@ export function MessageActions({
   isCompact,
 }: MessageActionsProps): ReactNode {
   const { message } = selection;
+  const openDevice = useOpenDevice(brokerId, topic);
   const isSingleRow = isCompact && message !== undefined;
   const stepperWidth = isSingleRow ? width - PUBLISH_ICON_BUTTON_WIDTH : width;
   const stepper = message && (
@@ -42,6 +44,7 @@ export function MessageActions({
   return (
     <BottomBar header={isSingleRow ? undefined : stepper}>
       {isSingleRow && stepper}
+      {openDevice && !isSingleRow && <Button label="Controls" variant="secondary" onPress={openDevice} />}
       <Button
         label="Publish to this topic"
         icon="paper-plane"

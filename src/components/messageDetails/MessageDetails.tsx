@@ -6,8 +6,10 @@ import type { Message } from '../../types/topics';
 import { useAppStore } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
 import { MissingBroker } from '../brokers/MissingBroker';
+import { PausedBanner } from '../brokers/PausedBanner';
 import type { MessageTab } from '../navigation/routes';
 import { SPACING } from '../theme/tokens';
+import { useIsPaused } from '../topics/useTopicReader';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -62,6 +64,7 @@ export function MessageDetails({
   const hasBroker = broker !== undefined;
   const selection = useMessageSelection(brokerId, topic, messageId);
   const { message } = selection;
+  const isPaused = useIsPaused(brokerId);
   const { showMenu, showProperties } = useMessageMenu(brokerId, topic);
 
   const windowSize = useWindowDimensions();
@@ -90,6 +93,11 @@ export function MessageDetails({
         onBack={onBack}
         onShowMenu={() => showMenu(message)}
       />
+      {isPaused && (
+        <View style={styles.block}>
+          <PausedBanner broker={broker} />
+        </View>
+      )}
       {message && selection.isRequestedMessageMissing && (
         <View style={styles.block}>
           <Banner tone="warning">That message is no longer stored. This is the latest.</Banner>

@@ -5,6 +5,7 @@ import { formatSegment } from '../../services/topics/formatTopic';
 import { getLastSegment } from '../../services/topics/topicPaths';
 import type { Broker } from '../../types/broker';
 import type { Message } from '../../types/topics';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { useStatusLabel } from '../brokers/useStatusLabel';
 import { useConnectionState } from '../connection/useConnectionState';
 import { FavoriteButton } from '../topics/FavoriteButton';
@@ -52,6 +53,7 @@ export function MessageHeader({
       subtitleTone={isConnected ? undefined : statusLabel.tone}
       onBack={onBack}
     >
+      <UnverifiedLock broker={broker} />
       <FavoriteButton brokerId={broker.id} path={topic} />
       <IconButton icon="ellipsis-horizontal" label="Message menu" onPress={onShowMenu} />
     </ScreenHeader>

@@ -10,6 +10,7 @@ import { getRetainedHref } from '../navigation/routes';
 import { useClearMessages } from '../topics/useClearMessages';
 import { useCopy } from '../ui/useCopy';
 import { MessageProperties } from './MessageProperties';
+import { useOpenDevice } from './useOpenDevice';
 
 interface MessageMenu {
   showMenu: (message: Message | undefined) => void;
@@ -21,6 +22,7 @@ export function useMessageMenu(brokerId: string, topic: string): MessageMenu {
   const copy = useCopy();
   const { topicStore } = useAppStores();
   const clearMessages = useClearMessages(brokerId);
+  const openDevice = useOpenDevice(brokerId, topic);
   const { getPayloadActions, getHistoryActions } = useExportActions();
 
   function showProperties(message: Message): void {
@@ -53,6 +55,10 @@ export function useMessageMenu(brokerId: string, topic: string): MessageMenu {
     ];
   }
 
+  function getDeviceItems(): MenuItem[] {
+    return openDevice ? [{ label: 'Device controls', icon: 'options-outline', onPress: openDevice }] : [];
+  }
+
   return {
     showProperties,
     showMenu: (message) =>
@@ -60,6 +66,7 @@ export function useMessageMenu(brokerId: string, topic: string): MessageMenu {
         title: formatTopic(topic),
         items: [
           { label: 'Copy topic', icon: 'copy-outline', onPress: () => copy(topic, 'Topic') },
+          ...getDeviceItems(),
           ...(message ? getMessageItems(message) : []),
         ],
       }),

@@ -10,6 +10,7 @@ import type { Broker } from '../../types/broker';
 import { useAppStores } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
 import { MissingBroker } from '../brokers/MissingBroker';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { describeFailure } from '../connection/describeFailure';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -84,7 +85,9 @@ export function RetainedScreen({ brokerId, ...scope }: RetainedScope & { brokerI
       <ScreenHeader
         title="Retained messages"
         subtitle={`${broker.name} · ${formatTopic(getScopeFilter(scope))}`}
-      />
+      >
+        <UnverifiedLock broker={broker} />
+      </ScreenHeader>
       <RetainedContent broker={broker} state={state} />
     </Screen>
   );

@@ -27,11 +27,23 @@ function SearchStatus({ request, isScanning }: Omit<SearchFiltersProps, 'onChang
   const isPaused = useAppStore('topicStore', ({ pausedMessageCounts }) =>
     brokerIds.some((id) => pausedMessageCounts[id] !== undefined),
   );
-  const idleLabel = isPaused ? 'Paused' : isConnected ? 'Live' : 'Offline';
+  const resume = useAppStore('topicStore', (state) => state.resume);
+  const idleLabel = isConnected ? 'Live' : 'Offline';
 
+  if (isPaused) {
+    return (
+      <Chip
+        label="Paused"
+        aria-label="Resume updates"
+        icon="play"
+        onPress={() => brokerIds.forEach((id) => resume(id))}
+        style={styles.resumeChip}
+      />
+    );
+  }
   return (
     <View style={styles.status}>
-      <StatusDot tone={idleLabel === 'Live' ? 'success' : 'neutral'} />
+      <StatusDot tone={isConnected ? 'success' : 'neutral'} />
       <AppText variant="secondary">{isScanning ? 'Searching' : idleLabel}</AppText>
     </View>
   );
@@ -94,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   brokerChip: { maxWidth: 160 },
+  resumeChip: { marginLeft: 'auto' },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { formatTopic } from '../../services/topics/formatTopic';
 import type { SearchResult } from '../../types/search';
 import { useAppStores } from '../app/useAppStore';
 import { useBroker } from '../app/useBroker';
-import { isUnverified } from '../brokers/SecurityBadge';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { getMessageHref } from '../navigation/routes';
 import { HighlightedSpans } from '../payloads/HighlightedSpans';
 import { PayloadPreview } from '../payloads/PayloadPreview';
@@ -17,7 +17,6 @@ import { createThemedStyles } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';
 import { useTopicSummary } from '../topics/useTopicReader';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { useAge } from '../ui/useClock';
 
@@ -63,7 +62,7 @@ export const SearchResultRow = memo(function SearchResultRow(props: SearchResult
         <AppText variant="monoStrong" numberOfLines={TOPIC_LINE_COUNT} style={styles.topic}>
           {topicSpans ? <HighlightedSpans spans={topicSpans} /> : formatTopic(topic)}
         </AppText>
-        {broker && isUnverified(broker) && <Icon name="lock-open" size={12} color="error" />}
+        {broker && <UnverifiedLock broker={broker} size={12} />}
         <AppText variant="secondary" numberOfLines={1} style={styles.brokerName}>
           {broker?.name}
         </AppText>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatByteCount } from '../../services/formatting';
@@ -9,6 +9,7 @@ import {
 } from '../../services/statistics/trafficRates';
 import { LineChart } from '../charts/LineChart';
 import { SPACING } from '../theme/tokens';
+import { useIsPaused } from '../topics/useTopicReader';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ROW_PADDING } from '../ui/Row';
@@ -58,8 +59,17 @@ function RateChart({ title, traffic: { samples, nowSec }, metric, formatValue }:
   );
 }
 
-export function RateCharts({ brokerId }: { brokerId: string }): ReactNode {
+/** The rates are still measured while the broker is paused, so resuming leaves no gap in the charts. */
+function usePausableTraffic(brokerId: string): Traffic {
   const traffic = useTraffic(brokerId);
+  const isPaused = useIsPaused(brokerId);
+  const [frozenTraffic, setFrozenTraffic] = useState<Traffic>();
+  if (isPaused !== (frozenTraffic !== undefined)) setFrozenTraffic(isPaused ? traffic : undefined);
+  return frozenTraffic ?? traffic;
+}
+
+export function RateCharts({ brokerId }: { brokerId: string }): ReactNode {
+  const traffic = usePausableTraffic(brokerId);
   return (
     <>
       <RateChart
