@@ -1,4 +1,3 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { getMessageHref } from '../../src/components/navigation/routes';
@@ -31,9 +30,4 @@ export async function openMessageDetails(
     await advanceTime();
   }
   return { app, broker, deliverMessage };
-}
-
-export async function pressControl(role: 'button' | 'radio' | 'tab' | 'checkbox', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(400);
 }

@@ -1,7 +1,7 @@
 const ONE_TO_25_HEX = '0102030405060708090a0b0c0d0e0f101112131415161718181819';
 const ONE_TO_25_JSON = JSON.stringify(Array.from({ length: 25 }, (_, index) => index + 1));
 
-/** The encodings of RFC 8949, appendix A, by the JSON that they decode to. */
+/** The encodings of RFC 8949, appendix A, as cbor/test-vectors lists them, by the JSON that they decode to. */
 export const RFC_8949_ENCODINGS: [expectedJson: string, ...hexEncodings: string[]][] = [
   ['0', '00', 'f90000'],
   ['1', '01', 'f93c00'],
