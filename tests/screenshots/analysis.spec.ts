@@ -11,8 +11,8 @@ const MINUTE_MS = 60_000;
 
 /** Adds `openTimedHistory`, whose messages arrive a minute apart on the page's clock. */
 const test = historyTest.extend({
-  openTimedHistory: ({ page, broker, openHistory }, use) =>
-    use(async (topic, count, createPayload) => {
+  openTimedHistory: ({ page, broker, openHistory }, provideFixture) =>
+    provideFixture(async (topic, count, createPayload) => {
       await page.clock.setFixedTime(Date.now());
       await openHistory(topic, []);
       for (let index = 0; index < count; index += 1) {

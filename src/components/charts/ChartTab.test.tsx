@@ -4,12 +4,12 @@ import { openMessageDetails } from '../../../dev/testing/openMessageDetails';
 import { pressButton } from '../../../dev/testing/userActions';
 
 const openChart = (...contents) => openMessageDetails(contents, { tab: 'chart' });
-const getChartLabels = () => screen.getAllByRole('slider').map(({ props }) => props['aria-label']);
+const getChartLabels = () => screen.getAllByRole('adjustable').map(({ props }) => props['aria-label']);
 
 test('shows the latest value with its unit, and the extremes', async () => {
   await openChart('20.0 °C', '22.5 °C', '21.0 °C');
 
-  expect(screen.getByRole('button', { name: /min 20.0 · max 22.5.*21.0 °C/ })).toBeVisible();
+  expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/min 20.0 · max 22.5 ?21.0 °C/);
 });
 
 test('counts the changes of a switch', async () => {
@@ -44,9 +44,11 @@ test('lets a screen reader step to an earlier value', async () => {
   const { deliverMessage } = await openChart('1');
   await deliverMessage('2');
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^1 at / });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^1 at / });
 });
 
 test('says when large messages are left out', async () => {

@@ -78,7 +78,8 @@ export function LineChart<Point extends ChartPoint>({
       <GestureDetector gesture={pan}>
         <View
           accessible
-          role="slider"
+          // On iOS, the `slider` role lacks the trait that lets VoiceOver swipe.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={points.length - 1}
