@@ -91,8 +91,10 @@ export function createTopicStore({
       }));
     }
 
-    function scheduleRevision(brokerId: string): void {
+    function scheduleRevision(brokerId: string, tree: TopicTree): void {
+      tree.isRevisionScheduled = true;
       const timer = setTimeout(() => {
+        tree.isRevisionScheduled = false;
         revisionTimers.delete(brokerId);
         publishRevision(brokerId);
         persistence.scheduleSave();
@@ -135,7 +137,7 @@ export function createTopicStore({
         tree.beginConnection();
         return (message) => {
           tree.addMessage(message);
-          if (!revisionTimers.has(brokerId)) scheduleRevision(brokerId);
+          if (!tree.isRevisionScheduled) scheduleRevision(brokerId, tree);
         };
       },
 

@@ -31,6 +31,8 @@ export class TopicTree {
   receivedMessageCount = 0;
   receivedByteCount = 0;
   droppedTopicCount = 0;
+  /** Set by the store, for which a field is cheaper per message than a lookup by broker ID. */
+  isRevisionScheduled = false;
 
   private lastMessageId = 0;
   private connectionNumber = 1;
@@ -120,10 +122,9 @@ export class TopicTree {
   }
 
   private createMessage(node: TopicNode, message: MqttMessage): Message {
-    this.lastMessageId += 1;
     // Spreading is several times slower on Hermes. `node.path` gives a topic's messages one shared string.
     return {
-      id: this.lastMessageId,
+      id: ++this.lastMessageId,
       topic: node.path,
       payload: message.payload,
       size: message.size,
