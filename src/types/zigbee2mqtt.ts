@@ -62,8 +62,8 @@ export type DeviceProblem = 'offline' | 'interviewFailed' | 'lowBattery' | 'weak
 export interface DeviceReport {
   readonly values: JsonObject;
   readonly receivedAt: number;
-  /** The payload's `last_seen`, or else `receivedAt`. */
-  readonly lastSeenAt: number;
+  /** The payload's `last_seen`. Without it, the true age of a retained state is unknown. */
+  readonly lastSeenAt: number | undefined;
 }
 
 /** A device with what it last reported. Its identity changes only when its content does. */

@@ -61,8 +61,8 @@ test('lets a screen reader adjust a slider', async () => {
 });
 
 test('refuses a typed number outside the range of the device', async () => {
-  const home = await renderDevice('Desk lamp');
-  await pressControls('Enter Brightness');
+  const home = await renderDevice('Bedroom/Blind');
+  await pressControls('Enter Position');
 
   fireEvent.changeText(screen.getByLabelText('Value'), '300');
   await pressControls('Set');

@@ -13,7 +13,7 @@ import { ProblemBadges } from './ProblemBadges';
 import { RefreshButton } from './RefreshButton';
 import { StaleNote } from './StaleNote';
 import { useIsBridgeReachable } from './useBridge';
-import { useLastSeenText } from './useLastSeenText';
+import { getLastSeenPrefix, useLastSeenText } from './useLastSeenText';
 
 const ICON_SIZE = 52;
 
@@ -40,7 +40,7 @@ export function DeviceSummary({
           <StaleNote report={report} />
         ) : (
           <AppText variant="secondary" isTabular>
-            {report ? `Reported ${lastSeenText}` : 'State unknown: no report yet'}
+            {report ? `${getLastSeenPrefix(report)} ${lastSeenText}` : 'State unknown: no report yet'}
           </AppText>
         )}
         {(isOnline || problems.length > 0 || device.isDisabled) && (

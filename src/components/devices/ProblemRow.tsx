@@ -6,13 +6,13 @@ import { DeviceRowLayout } from './DeviceRowLayout';
 import { ProblemBadges } from './ProblemBadges';
 import { summarizeReadings } from './summarizeReadings';
 import { useDeviceSnapshot } from './useBridge';
-import { useLastSeenText } from './useLastSeenText';
+import { getLastSeenPrefix, useLastSeenText } from './useLastSeenText';
 
 export function ProblemRow({ bridge, device }: { bridge: BridgeReference; device: ZigbeeDevice }): ReactNode {
   const snapshot = useDeviceSnapshot(bridge.brokerId, device);
   const lastSeenText = useLastSeenText(snapshot.report);
   const { detail } = summarizeReadings(snapshot, { maxDetailCount: 1 });
-  const isLastSeenOnly = snapshot.availability === 'offline' && snapshot.report !== undefined;
+  const { report, availability } = snapshot;
   const badges = (
     <BadgeRow>
       <ProblemBadges snapshot={snapshot} />
@@ -24,7 +24,9 @@ export function ProblemRow({ bridge, device }: { bridge: BridgeReference; device
       bridge={bridge}
       snapshot={snapshot}
       detail={
-        isLastSeenOnly ? `Last seen ${lastSeenText}` : [detail, lastSeenText].filter(Boolean).join(' · ')
+        report && availability === 'offline'
+          ? `${getLastSeenPrefix(report)} ${lastSeenText}`
+          : [detail, lastSeenText].filter(Boolean).join(' · ')
       }
       {...(snapshot.problems.length > 1 ? { note: badges } : { value: badges })}
     />

@@ -33,7 +33,9 @@ export const readDeviceReport = createLatestMessageReader(
   ({ payload, receivedAt }): DeviceReport | undefined => {
     const values = parseJsonObject(payload);
     if (!values) return undefined;
-    return { values, receivedAt, lastSeenAt: Math.min(parseLastSeen(values) ?? receivedAt, receivedAt) };
+    const lastSeenAt = parseLastSeen(values);
+    // The bridge's clock may run ahead of the phone's.
+    return { values, receivedAt, lastSeenAt: lastSeenAt && Math.min(lastSeenAt, receivedAt) };
   },
 );
 

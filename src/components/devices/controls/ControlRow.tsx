@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseColor } from '../../../services/zigbee2mqtt/color';
 import { getMember, getObject } from '../../../services/zigbee2mqtt/jsonPayload';
+import { getSliderRange } from '../../../services/zigbee2mqtt/numericRange';
 import type { CompositeControl, Control, JsonObject } from '../../../types/zigbee2mqtt';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -111,8 +112,11 @@ function renderInputs(
     case 'numeric': {
       const presets = control.presets.map(({ name, value }) => ({ label: formatOption(name), value }));
       const hasStepper = control.role === 'setpoint' && binding.value !== undefined;
+      // The slider reads in percent or kelvins, so a typed raw number would not match it.
+      const isShownInOtherUnit =
+        (control.role === 'brightness' || control.unit === 'mired') && getSliderRange(control) !== undefined;
       return {
-        trailing: <TypedInput control={control} {...props} />,
+        trailing: !isShownInOtherUnit && <TypedInput control={control} {...props} />,
         below: (
           <>
             {hasStepper ? (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EnumControl } from '../../../types/zigbee2mqtt';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { formatOption } from '../formatValue';
 import type { InputProps } from './inputProps';
@@ -31,6 +31,12 @@ export function CoverButtons({ control, label, binding }: InputProps<EnumControl
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingBottom: SPACING.sm },
-  button: { flexGrow: 1, minHeight: 44, paddingHorizontal: SPACING.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  button: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
 });

@@ -43,7 +43,7 @@ export function SetpointStepper({ control, label, binding }: InputProps<NumericC
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.sm },
+  stepper: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   button: { minHeight: MIN_TOUCH_SIZE },
   value: { flex: 1, alignItems: 'center' },
 });

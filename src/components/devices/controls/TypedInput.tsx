@@ -41,6 +41,8 @@ export function TypedInput({ control, label, binding }: InputProps<TypedControl>
       label: 'Value',
       initialValue: typeof value === 'string' && control.kind !== 'raw' ? value : JSON.stringify(value),
       confirmLabel: 'Set',
+      // The decimal pad has no minus sign on iOS.
+      keyboardType: control.kind === 'numeric' && (control.min ?? -1) >= 0 ? 'decimal-pad' : 'default',
       findError: (typedText) =>
         parseInput(control, typedText) === undefined ? 'The device does not accept this value.' : undefined,
     });

@@ -105,9 +105,7 @@ export function ValueSlider({
           disabled={isDisabled}
           minimumTrackTintColor={gradient ? 'transparent' : colors.accent}
           maximumTrackTintColor={gradient ? 'transparent' : colors.toggleTrack}
-          thumbTintColor={
-            shownValue === undefined ? colors.toggleTrack : gradient ? colors.text : colors.accent
-          }
+          thumbTintColor={shownValue === undefined ? colors.textSecondary : colors.accent}
           onSlidingStart={(index) => setDraggedValue(getStepValue(index))}
           onValueChange={followDrag}
           onSlidingComplete={commitStep}
@@ -127,5 +125,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   slider: { height: MIN_TOUCH_SIZE },
   gradient: { position: 'absolute', left: 0, right: 0 },
-  value: { minWidth: 46, textAlign: 'right' },
+  value: { minWidth: 50, textAlign: 'right' },
 });
