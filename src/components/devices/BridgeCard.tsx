@@ -55,10 +55,7 @@ function RefreshRow({ bridge: { brokerId }, devices }: BridgeCardProps): ReactNo
   return (
     <>
       <Divider />
-      <Row
-        label={`${formatCount(refreshableDevices.length, 'device')} not heard yet`}
-        detail="Ask them for their state."
-      >
+      <Row label="No current state" detail={formatCount(refreshableDevices.length, 'powered device')}>
         <Button
           label="Refresh all"
           variant="plain"

@@ -9,6 +9,7 @@ export function DeviceFacts({ device }: { device: ZigbeeDevice }): ReactNode {
   const copy = useCopy();
   const { definition, ieeeAddress, topic } = device;
   const facts = {
+    Product: definition?.description,
     Vendor: definition?.vendor,
     Model: definition?.model,
     Role: device.isRouter ? 'Router' : 'End device',

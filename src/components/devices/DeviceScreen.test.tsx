@@ -4,6 +4,7 @@ import { createDeviceList } from '../../../dev/sampleBroker/zigbee/bridgePayload
 import { SAMPLE_DEVICES } from '../../../dev/sampleBroker/zigbee/sampleDevices';
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { renderZigbeeHome } from '../../../dev/testing/renderZigbeeHome';
+import { pressButton, pressControl, typeText } from '../../../dev/testing/userActions';
 
 async function renderDevice(name) {
   const home = await renderZigbeeHome([name], { opensDevice: true });
@@ -11,11 +12,10 @@ async function renderDevice(name) {
   return home;
 }
 
+/** Presses each control in turn. A string names a button, and a pair gives a role and a name. */
 async function pressControls(...controls) {
   for (const control of controls) {
-    const [role, name] = Array.isArray(control) ? control : ['button', control];
-    fireEvent.press(screen.getByRole(role, { name }));
-    await advanceTime(400);
+    await (Array.isArray(control) ? pressControl(...control) : pressButton(control));
   }
 }
 
@@ -64,7 +64,7 @@ test('refuses a typed number outside the range of the device', async () => {
   const home = await renderDevice('Bedroom/Blind');
   await pressControls('Enter Position');
 
-  fireEvent.changeText(screen.getByLabelText('Value'), '300');
+  await typeText('Value', '300');
   await pressControls('Set');
 
   expect(screen.getByText('The device does not accept this value.')).toBeOnTheScreen();
@@ -140,7 +140,7 @@ test('refuses an invalid name without asking the bridge', async () => {
   const home = await renderDevice('Desk lamp');
   await pressControls('Device actions', 'Rename');
 
-  fireEvent.changeText(screen.getByLabelText('Device name'), 'Lamp/2');
+  await typeText('Device name', 'Lamp/2');
   await pressControls('Rename');
 
   expect(screen.getByText('A name can’t end with a slash and a number')).toBeOnTheScreen();

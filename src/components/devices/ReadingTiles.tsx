@@ -14,6 +14,9 @@ import { ROW_PADDING } from '../ui/Row';
 import { getControlLabel } from './deviceText';
 import { formatValue } from './formatValue';
 
+/** Fits a tile on a screen 320 pt wide. */
+const SPARKLINE_WIDTH = 108;
+
 /** Other kinds of value are too long for a tile. */
 export function isTileReading({ kind }: Control): boolean {
   return kind === 'numeric' || kind === 'binary' || kind === 'enum';
@@ -42,14 +45,7 @@ export function ReadingTiles({ brokerId, snapshot, controls }: ReadingTilesProps
           series.find(({ path }) => path.length === 1 && path[0] === control.property)?.points ?? [];
         return (
           <Card key={control.property} accessible style={[styles.tile, hasLargeText && styles.wideTile]}>
-            <View style={styles.labelLine}>
-              <AppText variant="secondary" style={styles.label}>
-                {getControlLabel(control)}
-              </AppText>
-              {control.kind === 'numeric' && points.length > 1 && (
-                <Sparkline points={points} width={48} height={18} />
-              )}
-            </View>
+            <AppText variant="secondary">{getControlLabel(control)}</AppText>
             <AppText
               variant={value === '' || control.kind === 'enum' ? 'heading' : 'subtitle'}
               color={value === '' || isStale ? 'textSecondary' : 'text'}
@@ -58,6 +54,9 @@ export function ReadingTiles({ brokerId, snapshot, controls }: ReadingTilesProps
             >
               {formatValue(control, value)}
             </AppText>
+            {control.kind === 'numeric' && points.length > 1 && (
+              <Sparkline points={points} width={SPARKLINE_WIDTH} />
+            )}
           </Card>
         );
       })}
@@ -69,6 +68,4 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, flexBasis: '45%', gap: 2, padding: ROW_PADDING },
   wideTile: { flexBasis: '100%' },
-  labelLine: { flexDirection: 'row', gap: SPACING.xs },
-  label: { flex: 1 },
 });

@@ -8,14 +8,14 @@ import type { CompositeControl, Control, JsonObject } from '../../../types/zigbe
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Section } from '../../ui/Section';
 import { getControlLabel, getQualifiedLabel } from '../deviceText';
 import { formatOption, formatValue, UNKNOWN_VALUE_TEXT } from '../formatValue';
 import type { ControlBinding } from '../useControlBinding';
 import { BinaryInput, isBinaryValueKnown } from './BinaryInput';
 import { ColorInput, ColorSwatch } from './ColorInput';
+import { CommandButtons } from './CommandButtons';
 import { ControlLayout } from './ControlLayout';
-import { CoverButtons } from './CoverButtons';
 import { EnumPicker } from './EnumPicker';
 import type { InputProps } from './inputProps';
 import { NumericSlider } from './NumericSlider';
@@ -26,7 +26,7 @@ import { TypedInput } from './TypedInput';
 interface ControlRowProps {
   control: Control;
   binding: ControlBinding;
-  /** Shows the control's endpoint and description, for a section that mixes endpoints and less common controls. */
+  /** Adds the endpoint and the description, for a section of less common controls. */
   isDetailed: boolean;
   /** Set on a field of a composite, which is sent with its parent. */
   isField?: boolean;
@@ -51,40 +51,42 @@ function CompositeFields({
   }
 
   return (
-    <Card style={styles.fields}>
-      {control.fields.map((field, index) => (
-        <ControlRow
-          key={index}
-          control={control.isSettable ? field : { ...field, isSettable: false }}
-          isDetailed={false}
-          isField
-          binding={{
-            value: getMember(values, field.property) ?? undefined,
-            isPending: false,
-            isDisabled: binding.isDisabled,
-            onChange: (value) =>
-              (isField ? binding.onChange : setDraft)({ ...values, [field.property]: value }),
-          }}
-        />
-      ))}
-      {draft && (
-        <View style={styles.draftButtons}>
-          <Button
-            label="Discard"
-            variant="neutral"
-            onPress={() => setDraft(undefined)}
-            style={styles.draftButton}
+    <View style={styles.fields}>
+      <Section>
+        {control.fields.map((field, index) => (
+          <ControlRow
+            key={index}
+            control={control.isSettable ? field : { ...field, isSettable: false }}
+            isDetailed={false}
+            isField
+            binding={{
+              value: getMember(values, field.property) ?? undefined,
+              isPending: false,
+              isDisabled: binding.isDisabled,
+              onChange: (value) =>
+                (isField ? binding.onChange : setDraft)({ ...values, [field.property]: value }),
+            }}
           />
-          <Button
-            label="Send"
-            aria-label={`Send ${label}`}
-            disabled={binding.isDisabled}
-            onPress={sendDraft}
-            style={styles.draftButton}
-          />
-        </View>
-      )}
-    </Card>
+        ))}
+        {draft && (
+          <View style={styles.draftButtons}>
+            <Button
+              label="Discard"
+              variant="neutral"
+              onPress={() => setDraft(undefined)}
+              style={styles.draftButton}
+            />
+            <Button
+              label="Send"
+              aria-label={`Send ${label}`}
+              disabled={binding.isDisabled}
+              onPress={sendDraft}
+              style={styles.draftButton}
+            />
+          </View>
+        )}
+      </Section>
+    </View>
   );
 }
 
@@ -96,18 +98,19 @@ function renderInputs(
   const props = { label: getQualifiedLabel(control), binding };
   switch (control.kind) {
     case 'binary': {
-      const isUnknown = control.isReported && !isBinaryValueKnown({ control, binding });
+      const input = <BinaryInput control={control} {...props} />;
+      if (!control.isReported || isBinaryValueKnown({ control, binding })) return { trailing: input };
       return {
         trailing: (
-          <>
-            {isUnknown && <AppText color="textSecondary">{UNKNOWN_VALUE_TEXT}</AppText>}
-            <BinaryInput control={control} {...props} />
-          </>
+          <View style={styles.unknownValue}>
+            <AppText color="textSecondary">{UNKNOWN_VALUE_TEXT}</AppText>
+            {input}
+          </View>
         ),
       };
     }
     case 'enum':
-      if (control.role === 'coverMotion') return { below: <CoverButtons control={control} {...props} /> };
+      if (control.role === 'coverMotion') return { below: <CommandButtons control={control} {...props} /> };
       return { trailing: <EnumPicker control={control} {...props} /> };
     case 'numeric': {
       const presets = control.presets.map(({ name, value }) => ({ label: formatOption(name), value }));
@@ -186,6 +189,7 @@ export function ControlRow({ control, binding, isDetailed, isField = false }: Co
 
 const styles = StyleSheet.create({
   value: { flexShrink: 1, paddingVertical: SPACING.xs },
+  unknownValue: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
   fields: { marginBottom: 10 },
   draftButtons: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.sm },
   draftButton: { flex: 1 },

@@ -10,7 +10,12 @@ import { Button } from '../../ui/Button';
 import { formatValue } from '../formatValue';
 import type { InputProps } from './inputProps';
 
-export function SetpointStepper({ control, label, binding }: InputProps<NumericControl>): ReactNode {
+export function SetpointStepper({
+  control,
+  label,
+  binding,
+  caption,
+}: InputProps<NumericControl> & { caption?: string }): ReactNode {
   const value = getNumber(binding.value);
 
   function renderStepButton(direction: 1 | -1): ReactNode {
@@ -32,10 +37,10 @@ export function SetpointStepper({ control, label, binding }: InputProps<NumericC
     <View style={styles.stepper}>
       {renderStepButton(-1)}
       <View style={styles.value}>
-        <AppText variant="heading" isTabular aria-live="polite">
+        <AppText variant={caption === undefined ? 'subtitle' : 'heading'} isTabular aria-live="polite">
           {formatValue(control, value)}
         </AppText>
-        <AppText variant="secondary">Target</AppText>
+        {caption !== undefined && <AppText variant="secondary">{caption}</AppText>}
       </View>
       {renderStepButton(1)}
     </View>
