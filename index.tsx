@@ -14,6 +14,7 @@ import { keychain } from './src/services/device/keychain';
 import { openNativeSocket } from './src/services/device/nativeSocket';
 import { createNetworkMonitor } from './src/services/device/networkMonitor';
 import { createQuickActions } from './src/services/device/quickActions';
+import { systemUi } from './src/services/device/systemUi';
 import { createMqttClient } from './src/services/mqtt/createMqttClient';
 import type { AppDependencies } from './src/types/dependencies';
 
@@ -29,6 +30,7 @@ const dependencies: AppDependencies = {
   fileExchange,
   quickActions: createQuickActions(),
   openUrl: async (url) => void (await openURL(url)),
+  systemUi,
   HighlightedInput: NativeHighlightedInput,
 };
 

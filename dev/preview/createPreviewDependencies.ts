@@ -25,6 +25,7 @@ export function createPreviewDependencies(): AppDependencies {
     fileExchange: browserFileExchange,
     quickActions: previewQuickActions,
     openUrl: openPreviewUrl,
+    systemUi: { setTheme: () => undefined, setAccessibilityFocus: () => undefined },
     HighlightedInput: PreviewHighlightedInput,
   };
 }

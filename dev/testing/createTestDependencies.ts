@@ -87,6 +87,7 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     },
     quickActions: device.quickActions,
     openUrl: async (url) => void device.openedUrls.push(url),
+    systemUi: { setTheme: () => undefined, setAccessibilityFocus: () => undefined },
     HighlightedInput: () => null,
     ...overrides,
   };

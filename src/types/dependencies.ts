@@ -1,5 +1,8 @@
+import type { HostInstance } from 'react-native';
+
 import type { HighlightedInput } from './highlightedInput';
 import type { MqttClient } from './mqtt';
+import type { ThemePreference } from './settings';
 import type { OpenUrl, QuickActions } from './shortcuts';
 import type { OpenSocket } from './transport';
 
@@ -65,6 +68,13 @@ export interface FileExchange {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+export interface SystemUi {
+  /** Themes what the system draws for the app, such as share sheets, text menus and scroll indicators. */
+  setTheme(theme: ThemePreference): void;
+  /** Moves the screen reader's cursor to `view`. */
+  setAccessibilityFocus(view: HostInstance): void;
+}
+
 /** Everything that differs outside a phone. Each entry point builds one. */
 export interface AppDependencies {
   openSocket: OpenSocket;
@@ -78,5 +88,6 @@ export interface AppDependencies {
   fileExchange: FileExchange;
   quickActions: QuickActions;
   openUrl: OpenUrl;
+  systemUi: SystemUi;
   HighlightedInput: HighlightedInput;
 }

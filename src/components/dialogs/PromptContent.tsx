@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 
+import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { TextField } from '../ui/TextField';
 import { ConfirmContent } from './ConfirmContent';
 
@@ -18,6 +19,7 @@ export interface PromptOptions {
 }
 
 export function PromptContent({
+  message,
   label,
   initialValue = '',
   isSecure = false,
@@ -29,6 +31,8 @@ export function PromptContent({
   const [value, setValue] = useState(initialValue);
   const [error, setError] = useState<string>();
   const [isChecking, setIsChecking] = useState(false);
+  // Above the field, the message would fill what the keyboard leaves of a low window.
+  const isMessageBelowField = useIsLowWindow();
 
   async function submitValue(): Promise<void> {
     if (isChecking) {
@@ -46,6 +50,7 @@ export function PromptContent({
   return (
     <ConfirmContent
       {...confirmOptions}
+      message={isMessageBelowField ? undefined : message}
       isBusy={isChecking}
       onAnswer={(isConfirmed) => (isConfirmed ? submitValue() : onAnswer(undefined))}
     >
@@ -55,6 +60,7 @@ export function PromptContent({
         value={value}
         onChangeText={setValue}
         error={error}
+        hint={isMessageBelowField ? message : undefined}
         secureTextEntry={isSecure}
         keyboardType={keyboardType}
         autoFocus

@@ -1,15 +1,16 @@
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Pressable, ScrollView, StyleSheet, type Text, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDependencies } from '../app/useAppStore';
 import { useIsTablet } from '../navigation/useIsTablet';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { usePresenceProgress } from './usePresenceProgress';
+import { TRANSITION_DURATION_MS, usePresenceProgress } from './usePresenceProgress';
 
 const SLIDE_DISTANCE = 120;
 
@@ -28,6 +29,8 @@ export function Sheet({ title, isOpen, isTopmost, onDismiss, children }: SheetPr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const { systemUi } = useDependencies();
+  const titleRef = useRef<Text>(null);
   const progress = usePresenceProgress(isOpen);
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slide = useAnimatedStyle(() => ({
@@ -44,6 +47,18 @@ export function Sheet({ title, isOpen, isTopmost, onDismiss, children }: SheetPr
     });
     return () => subscription.remove();
   }, [isTopmost, onDismiss]);
+
+  // A view takes no screen reader focus by appearing, and none while it is transparent.
+  useEffect(() => {
+    if (!isTopmost) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => titleRef.current && systemUi.setAccessibilityFocus(titleRef.current),
+      TRANSITION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isTopmost, systemUi]);
 
   return (
     <Animated.View aria-hidden={!isTopmost} style={[styles.overlay, !isOpen && styles.closingOverlay, fade]}>
@@ -65,7 +80,14 @@ export function Sheet({ title, isOpen, isTopmost, onDismiss, children }: SheetPr
           style={[styles.panel, isTablet ? styles.tabletPanel : { paddingBottom: insets.bottom }, slide]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+            <AppText
+              ref={titleRef}
+              accessible
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Dismiss" color="textSecondary" onPress={onDismiss} />

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CrashScreen } from '../app/CrashScreen';
 import { useQuickActionLinks } from '../shortcuts/useQuickActionLinks';
@@ -22,6 +23,7 @@ function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
 
 export function StackNavigator(): ReactNode {
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   useQuickActionLinks();
 
   return (
@@ -29,11 +31,14 @@ export function StackNavigator(): ReactNode {
       screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       screenOptions={({ route }) => ({
         headerShown: false,
+        // From iOS 26 a swipe anywhere goes back by default, which takes drags from sliders and charts.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.background },
         ...(TASK_ROUTE_NAMES.includes(route.name) && {
           animation: 'slide_from_bottom',
           gestureEnabled: false,
         }),
+        ...(isMotionReduced && { animation: 'fade' }),
       })}
     />
   );

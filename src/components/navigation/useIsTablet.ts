@@ -1,13 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsLowWindow } from './useIsLowWindow';
+
 const MIN_TABLET_WIDTH = 700;
-/** A phone in landscape is wide enough for the sidebar, but too low. */
-const MIN_TABLET_HEIGHT = 500;
 
 export const SIDEBAR_WIDTH = 270;
 
 /** True when the window has room for the permanent sidebar. */
 export function useIsTablet(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
+  const { width } = useWindowDimensions();
+  const isLowWindow = useIsLowWindow();
+  return width >= MIN_TABLET_WIDTH && !isLowWindow;
 }

@@ -10,6 +10,7 @@ import { AppTextInput } from '../ui/AppTextInput';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { ROW_PADDING } from '../ui/Row';
+import { useLiveAnnouncement } from '../ui/useLiveAnnouncement';
 import type { PayloadSearch, SearchInput } from './usePayloadSearch';
 
 interface PayloadSearchBarProps {
@@ -37,6 +38,7 @@ export function PayloadSearchBar({
 }: PayloadSearchBarProps): ReactNode {
   const colors = useColors();
   const hasMatches = Boolean(search.matches?.length);
+  useLiveAnnouncement(search.matches && describeMatches(search));
   return (
     <View style={styles.bar}>
       <AppTextInput

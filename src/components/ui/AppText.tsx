@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '../theme/ThemeContext';
 import { type ColorName, TEXT_STYLES, type TextVariant } from '../theme/tokens';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   /** Defaults to `textSecondary` for the `secondary` variant and to `text` otherwise. */
   color?: ColorName;

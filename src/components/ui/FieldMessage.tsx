@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { useLiveAnnouncement } from './useLiveAnnouncement';
 
 export interface FieldMessages {
   error?: string;
@@ -16,6 +17,8 @@ export function FieldMessage({
   hint,
   style,
 }: FieldMessages & { style?: StyleProp<TextStyle> }): ReactNode {
+  useLiveAnnouncement(error);
+
   if (error) {
     return (
       <AppText role="alert" aria-live="polite" variant="secondary" color="error" style={style}>

@@ -3,17 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 
 /** Room under the focused field for its error message and a `BottomBar` above the keyboard. */
 const FOCUSED_FIELD_CLEARANCE = 120;
+/** Room for the bar alone. In a low window, more would push the field under the header. */
+const MIN_FOCUSED_FIELD_CLEARANCE = 74;
 
 /** A column of sections that is centered on a tablet and keeps the focused field above the keyboard. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isLowWindow = useIsLowWindow();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      bottomOffset={isLowWindow ? MIN_FOCUSED_FIELD_CLEARANCE : FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       style={styles.scrollView}

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/ThemeContext';
 import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** VoiceOver has no tab role. It announces the children of a tab bar as tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -33,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
   const isTabs = kind === 'tabs';
 
   return (
-    <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <View accessibilityRole={isTabs ? TAB_LIST_ROLE : 'radiogroup'} aria-label={label} style={styles.group}>
       <View style={styles.track} />
       {options.map((option) => {
         const isSelected = option.value === value;

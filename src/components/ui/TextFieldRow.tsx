@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -8,7 +8,7 @@ import { FieldMessage, type FieldMessages } from './FieldMessage';
 import { ROW_MIN_HEIGHT, ROW_PADDING } from './Row';
 
 export interface TextFieldRowProps extends AppTextInputProps, FieldMessages {
-  /** Puts the label above the input, for long values. Large text always does. */
+  /** Puts the label above the input, for long values. Large text and Android always do. */
   isStacked?: boolean;
   /** A control after the input, such as an `IconButton`. */
   accessory?: ReactNode;
@@ -25,7 +25,9 @@ export function TextFieldRow({
   style,
   ...inputProps
 }: TextFieldRowProps): ReactNode {
-  const hasLabelAbove = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE || isStacked;
+  const hasLargeText = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  // On Android a right-aligned input counts as scrollable, and keeps a drag on it from scrolling the form.
+  const hasLabelAbove = isStacked || hasLargeText || Platform.OS === 'android';
 
   return (
     <View style={styles.row}>

@@ -7,6 +7,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** `fade` suits buttons, and `highlight` suits rows. */
   feedback?: 'fade' | 'highlight';
+  /** Marks the open item of a list. */
+  'aria-current'?: boolean;
 }
 
 /** A `Pressable` with the button role that shows when it is pressed or disabled. */
@@ -15,6 +17,8 @@ export function Touchable({ style, feedback = 'fade', ...pressableProps }: Touch
   return (
     <Pressable
       role="button"
+      // React Native does not map `aria-current` to a native state.
+      accessibilityState={{ selected: pressableProps['aria-current'] }}
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],
