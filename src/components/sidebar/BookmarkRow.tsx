@@ -5,6 +5,7 @@ import { formatSegment, formatTopic } from '../../services/topics/formatTopic';
 import { getLastSegment, getParentPath } from '../../services/topics/topicPaths';
 import type { TopicReference } from '../../types/topics';
 import { useBroker } from '../app/useBroker';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { getBrokerHref, getMessageHref } from '../navigation/routes';
 import { TopicPreview } from '../topics/TopicPreview';
 import { useHasDetailsPane } from '../topics/useHasDetailsPane';
@@ -43,6 +44,7 @@ export function BookmarkRow({ brokerId, path, kind, isSelected, onNavigate }: Bo
       icon={kind === 'favorite' ? 'star' : 'time-outline'}
       iconColor={kind === 'favorite' ? 'favorite' : undefined}
       title={formatSegment(getLastSegment(path))}
+      accessory={<UnverifiedLock broker={broker} size={12} />}
       trailingText={age}
       subtitle={parentPath === null ? broker.name : `${broker.name} · ${formatTopic(parentPath) || '/'}`}
       isSelected={isSelected}

@@ -14,6 +14,8 @@ interface SidebarLinkProps extends Omit<TouchableProps, 'children'> {
   /** Text at the end of the title's line. */
   trailingText?: string;
   subtitle: string;
+  /** An icon before `trailingText`. */
+  accessory?: ReactNode;
   isSelected: boolean;
   /** Content below the subtitle. */
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function SidebarLink({
   title,
   trailingText,
   subtitle,
+  accessory,
   isSelected,
   children,
   ...touchableProps
@@ -49,6 +52,7 @@ export function SidebarLink({
           >
             {title}
           </AppText>
+          {accessory}
           {trailingText !== undefined && (
             <AppText variant="secondary" isTabular>
               {trailingText}

@@ -94,6 +94,18 @@ test('a disconnected broker connects from its banner', async () => {
   expect(screen.getByText(/messages\/s$/)).toBeOnTheScreen();
 });
 
+test('a connect that failed without a network can be repeated from its banner', async () => {
+  const { app, broker } = await openBrokerWithMessage();
+  await act(async () => app.stores.connectionStore.getState().disconnect(broker.id));
+  act(() => app.device.setNetworkType('none'));
+  await pressButton('Connect');
+  act(() => app.device.setNetworkType('wifi'));
+
+  await pressButton('Connect');
+
+  expect(screen.getByText(/messages\/s$/)).toBeOnTheScreen();
+});
+
 test('says how many topics were dropped past the limit', async () => {
   const { app } = await openBroker();
   const payload = new Uint8Array(16 * 1024 * 1024);

@@ -20,14 +20,11 @@ const MAX_HEIGHT_FRACTION = 0.3;
 function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
   const { status, lastError } = useConnectionState(broker.id);
   const connect = useAppStore('connectionStore', (state) => state.connect);
+  const connectAction = { label: 'Connect', onPress: () => connect(broker.id) };
 
   if (status === 'disconnected') {
     return (
-      <Banner
-        tone="neutral"
-        icon="cloud-offline"
-        action={{ label: 'Connect', onPress: () => connect(broker.id) }}
-      >
+      <Banner tone="neutral" icon="cloud-offline" action={connectAction}>
         Showing saved messages
       </Banner>
     );
@@ -36,7 +33,13 @@ function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
 
   const { title, detail } = describeFailure(lastError, broker);
   if (lastError.code === 'noNetwork') {
-    return <Banner tone="warning" icon="cloud-offline">{`${title}. Showing saved messages.`}</Banner>;
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        action={status === 'failed' ? connectAction : undefined}
+      >{`${title}. Showing saved messages.`}</Banner>
+    );
   }
   return (
     <Banner

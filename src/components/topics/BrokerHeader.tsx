@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../services/formatting';
 import type { Broker } from '../../types/broker';
 import type { BranchPath } from '../../types/topics';
 import { useAppStore } from '../app/useAppStore';
-import { isUnverified } from '../brokers/SecurityBadge';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { useStatusLabel } from '../brokers/useStatusLabel';
 import { useConnectionState } from '../connection/useConnectionState';
 import { useMessageRate } from '../stats/useTraffic';
-import { SPACING } from '../theme/tokens';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { FavoriteButton } from './FavoriteButton';
@@ -40,11 +37,7 @@ export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPat
 
   return (
     <ScreenHeader title={broker.name} subtitle={getSubtitle()} subtitleTone={isPaused ? 'warning' : tone}>
-      {isUnverified(broker) && (
-        <View accessible role="img" aria-label="Unverified certificate" style={styles.lock}>
-          <Icon name="lock-open" size={18} color="error" />
-        </View>
-      )}
+      <UnverifiedLock broker={broker} />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? 'Resume updates' : 'Pause updates'}
@@ -55,5 +48,3 @@ export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPat
     </ScreenHeader>
   );
 }
-
-const styles = StyleSheet.create({ lock: { paddingHorizontal: SPACING.xs } });
