@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
 
+import type { Broker } from '../../types/broker';
 import type { BridgeReference, ZigbeeDevice } from '../../types/zigbee2mqtt';
 import { useAppStore } from '../app/useAppStore';
+import { PausedBanner } from '../brokers/PausedBanner';
 import { useConnectionState } from '../connection/useConnectionState';
 import { useIsPaused } from '../topics/useTopicReader';
 import { Banner } from '../ui/Banner';
 import { useBridgeStatus } from './useBridge';
 
-/** Names the first reason why the device's controls are missing, disabled or not live. */
-export function DeviceBanner({
-  bridge,
-  device,
-}: {
+interface DeviceBannerProps {
+  broker: Broker;
   bridge: BridgeReference;
   device: ZigbeeDevice;
-}): ReactNode {
+}
+
+/** Names the first reason why the device's controls are missing, disabled or not live. */
+export function DeviceBanner({ broker, bridge, device }: DeviceBannerProps): ReactNode {
   const { brokerId } = bridge;
   const { status } = useConnectionState(brokerId);
   const bridgeStatus = useBridgeStatus(bridge);
   const isPaused = useIsPaused(brokerId);
   const connect = useAppStore('connectionStore', (state) => state.connect);
-  const resume = useAppStore('topicStore', (state) => state.resume);
 
   if (status !== 'connected') {
     const action =
@@ -31,13 +32,7 @@ export function DeviceBanner({
       </Banner>
     );
   }
-  if (isPaused) {
-    return (
-      <Banner tone="accent" icon="pause-circle" action={{ label: 'Resume', onPress: () => resume(brokerId) }}>
-        The view is paused.
-      </Banner>
-    );
-  }
+  if (isPaused) return <PausedBanner broker={broker} />;
   if (bridgeStatus.availability === 'offline') return <BridgeOfflineBanner />;
   if (device.isDisabled)
     return <Banner tone="neutral">Enable this device in Zigbee2MQTT to control it.</Banner>;

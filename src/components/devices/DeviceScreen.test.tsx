@@ -52,7 +52,7 @@ test('sends the value of a slider only on release', async () => {
 test('lets a screen reader adjust a slider', async () => {
   const home = await renderDevice('Desk lamp');
 
-  fireEvent(screen.getByRole('slider', { name: 'Brightness' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Brightness' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
   await advanceTime();

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { getSetTopic } from '../../services/zigbee2mqtt/commands';
 import { getControlModel } from '../../services/zigbee2mqtt/controlModel';
 import { readDevices } from '../../services/zigbee2mqtt/deviceList';
+import type { Broker } from '../../types/broker';
 import type { BridgeReference, ControlSection, ZigbeeDevice } from '../../types/zigbee2mqtt';
 import { useBroker } from '../app/useBroker';
 import { MissingBroker } from '../brokers/MissingBroker';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { useDialogs } from '../dialogs/useDialogs';
 import { goBack } from '../navigation/goBack';
 import { getPublishHref } from '../navigation/routes';
@@ -45,10 +47,10 @@ function getSectionTab({ kind }: ControlSection): DeviceTab {
 interface DeviceContentProps {
   bridge: BridgeReference;
   device: ZigbeeDevice;
-  brokerName: string;
+  broker: Broker;
 }
 
-function DeviceContent({ bridge, device, brokerName }: DeviceContentProps): ReactNode {
+function DeviceContent({ bridge, device, broker }: DeviceContentProps): ReactNode {
   const { brokerId } = bridge;
   const dialogs = useDialogs();
   const snapshot = useDeviceSnapshot(brokerId, device);
@@ -80,13 +82,14 @@ function DeviceContent({ bridge, device, brokerName }: DeviceContentProps): Reac
 
   return (
     <Screen>
-      <ScreenHeader title={device.name} subtitle={brokerName}>
+      <ScreenHeader title={device.name} subtitle={broker.name}>
+        <UnverifiedLock broker={broker} />
         <IconButton icon="ellipsis-horizontal" label="Device actions" onPress={showActions} />
       </ScreenHeader>
       <ScreenScrollView>
         <View style={styles.header}>
           {isRemoving && <Banner tone="accent">Removing. Wake the device if it runs on a battery.</Banner>}
-          <DeviceBanner bridge={bridge} device={device} />
+          <DeviceBanner broker={broker} bridge={bridge} device={device} />
           <DeviceSummary bridge={bridge} snapshot={snapshot} />
           {tabs.length > 1 && (
             <SegmentedControl
@@ -126,10 +129,12 @@ export function DeviceScreen({
   const device = devices.find((candidate) => candidate.ieeeAddress === ieeeAddress);
 
   if (!broker) return <MissingBroker />;
-  if (device) return <DeviceContent bridge={bridge} device={device} brokerName={broker.name} />;
+  if (device) return <DeviceContent bridge={bridge} device={device} broker={broker} />;
   return (
     <Screen>
-      <ScreenHeader title="Device" subtitle={broker.name} />
+      <ScreenHeader title="Device" subtitle={broker.name}>
+        <UnverifiedLock broker={broker} />
+      </ScreenHeader>
       <EmptyState
         icon="hardware-chip-outline"
         title="This device is not in the list"

@@ -83,7 +83,7 @@ export function ValueSlider({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={stepCount}
