@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
+import { createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, pressControl, typeText } from '../../../dev/testing/userActions';
 import { MqttError } from '../../services/mqtt/MqttError';
 import { getPublishHref } from '../navigation/routes';
