@@ -23,6 +23,8 @@ export interface MessageProperties {
 }
 
 export interface MqttMessage {
+  /** Zero from the decoder, so that the first topic tree to store the message can number it without a copy. */
+  readonly id?: number;
   readonly topic: string;
   /** Empty when the packet was skipped as too large; `size` is then greater than `payload.length`. */
   readonly payload: Uint8Array;

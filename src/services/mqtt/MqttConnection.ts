@@ -1,6 +1,12 @@
 import type { IConnackPacket, IDisconnectPacket, Packet } from 'mqtt-packet';
 
-import type { ConnectionFailure, ConnectOptions, ConnectResult, MqttClientEvents } from '../../types/mqtt';
+import type {
+  ConnectionFailure,
+  ConnectOptions,
+  ConnectResult,
+  MqttClientEvents,
+  MqttMessage,
+} from '../../types/mqtt';
 import type { ByteSocket } from '../../types/transport';
 import { SocketError } from '../transport/SocketError';
 import { createRefusalError, getServerLimits } from './connack';
@@ -15,7 +21,7 @@ import { PingFlow } from './PingFlow';
 import { PublishFlow } from './PublishFlow';
 import type { SessionState } from './SessionState';
 import { SubscriptionFlow } from './SubscriptionFlow';
-import type { TypedEmitter } from './TypedEmitter';
+import type { ListenerList, TypedEmitter } from './TypedEmitter';
 
 const PUBLISH_PACKET_TYPE = 3;
 const SESSION_TAKEN_OVER = 0x8e;
@@ -47,11 +53,13 @@ export class MqttConnection {
   private readonly channel: PacketChannel;
   private readonly flowContext: FlowContext;
   private readonly decodeControlPacket: (packet: RawPacket) => Packet;
+  private readonly messageListeners: ListenerList<MqttMessage>;
   private readonly isVersion5: boolean;
   private readonly handshake = new Deferred<ConnectResult>();
 
   constructor(private readonly context: MqttConnectionContext) {
     const { mqttVersion, transport } = context.options;
+    this.messageListeners = context.events.getListenerList('message');
     this.isVersion5 = mqttVersion === '5';
     this.decodeControlPacket = createControlPacketDecoder(mqttVersion);
     this.channel = new PacketChannel(context.socket, {
@@ -89,17 +97,17 @@ export class MqttConnection {
       return;
     }
 
-    const { events, session } = this.context;
     const message = decodePublish(packet, this.isVersion5, channel.sliceReceivedAt);
     if (message.qos === 1) {
       channel.queueAcknowledgement(PUBACK, readPublishPacketId(packet));
     } else if (message.qos === 2) {
+      const { unreleasedPacketIds } = this.context.session;
       const packetId = readPublishPacketId(packet);
       channel.queueAcknowledgement(PUBREC, packetId);
-      if (session.unreleasedPacketIds.has(packetId)) return;
-      session.unreleasedPacketIds.add(packetId);
+      if (unreleasedPacketIds.has(packetId)) return;
+      unreleasedPacketIds.add(packetId);
     }
-    events.emit('message', message);
+    this.messageListeners.emit(message);
   };
 
   private handleControlPacket(packet: Packet): void {

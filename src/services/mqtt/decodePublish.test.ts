@@ -65,6 +65,7 @@ test.each([4, 5])('decodes what mqtt-packet encodes for protocol version %i', (p
 
       expect(messages.map(toComparable)).toEqual(
         packets.map((packet) => ({
+          id: 0,
           topic: packet.topic,
           payload: packet.payload.toString('hex'),
           size: packet.payload.length,

@@ -42,6 +42,7 @@ export function decodePublish(packet: RawPacket, isVersion5: boolean, receivedAt
   if (size < 0) throw createMalformedError('ends inside its properties');
 
   return {
+    id: 0,
     topic: decodeUtf8(new Uint8Array(buffer, byteOffset + bodyStart + 2, topicLength)),
     payload:
       skippedByteCount > 0

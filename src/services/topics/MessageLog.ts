@@ -53,7 +53,8 @@ export class MessageLog {
     }
     node.latestEntry = entry;
     node.storedMessageCount += 1;
-    this.entries.push(entry);
+    // On Hermes, `push` is a native call and costs more.
+    this.entries[this.entries.length] = entry;
     this.messageCount += 1;
     this.byteCount += byteCount;
     return entry;

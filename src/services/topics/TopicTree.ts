@@ -52,7 +52,7 @@ export class TopicTree {
     this.log.resetTopicEviction();
   }
 
-  /** The hot path: for a known topic, one map lookup and two allocations. */
+  /** The hot path: for a known topic, one map lookup and one allocation. */
   addMessage(message: MqttMessage): void {
     const node = this.nodesByTopic.get(message.topic) ?? this.addTopic(message.topic);
     const isFirstOfConnection = node.connectionNumber !== this.connectionNumber;
@@ -69,7 +69,7 @@ export class TopicTree {
     this.receivedMessageCount += 1;
     this.receivedByteCount += message.size;
     if (!node.hasUnsavedChange) this.unsavedChanges.markChanged(node);
-    this.storeMessage(node, this.createMessage(node, message), 1);
+    this.storeMessage(node, this.numberMessage(node, message), 1);
   }
 
   /** Adds a topic from the message database, unless a live message has arrived on it. */
@@ -79,7 +79,7 @@ export class TopicTree {
     node.isInDatabase = true;
     if (existingNode !== undefined) return;
     node.isRetained = isRetained;
-    this.storeMessage(node, this.createMessage(node, latestMessage), messageCount);
+    this.storeMessage(node, this.numberMessage(node, latestMessage), messageCount);
   }
 
   removeTopic(topic: string): void {
@@ -121,25 +121,26 @@ export class TopicTree {
     return snapshot;
   }
 
-  private createMessage(node: TopicNode, message: MqttMessage): Message {
-    // Spreading is several times slower on Hermes. `node.path` gives a topic's messages one shared string.
-    return {
-      id: ++this.lastMessageId,
-      topic: node.path,
-      payload: message.payload,
-      size: message.size,
-      qos: message.qos,
-      retain: message.retain,
-      receivedAt: message.receivedAt,
-      properties: message.properties,
-    };
+  /** Gives `message` the next ID, and the topic string that all of the node's messages share. */
+  private numberMessage(node: TopicNode, message: MqttMessage): Message {
+    const id = ++this.lastMessageId;
+    if (message.id === 0) {
+      const decodedMessage: { id?: number; topic: string } = message;
+      decodedMessage.id = id;
+      decodedMessage.topic = node.path;
+      return message as Message;
+    }
+    // Spreading is several times slower on Hermes.
+    const { payload, size, qos, retain, receivedAt, properties } = message;
+    return { id, topic: node.path, payload, size, qos, retain, receivedAt, properties };
   }
 
   private storeMessage(node: TopicNode, message: Message, countIncrement: number): void {
     const { log, limits } = this;
     const entry = log.appendMessage(node, message);
     node.messageCount += countIncrement;
-    for (let branch = node; branch.parent !== undefined; branch = branch.parent) {
+    const { root } = this.hierarchy;
+    for (let branch = node; branch !== root; branch = branch.parent as TopicNode) {
       branch.branchMessageCount += countIncrement;
       branch.latestBranchEntry = entry;
     }
