@@ -77,5 +77,8 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native'] },
   },
   // Playwright fixtures receive a callback named `use`, which is not React's hook.
-  { files: ['tests/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+  {
+    files: ['tests/{e2e,journeys}/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
 ]);

@@ -18,6 +18,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'journeys', testDir: 'tests/journeys', timeout: 180_000 },
     { name: 'screenshots', testDir: 'tests/screenshots', timeout: 240_000, use: { deviceScaleFactor: 2 } },
   ],
 });
