@@ -11,7 +11,7 @@ type Options = Parameters<typeof getMessageHref>[2] & {
 };
 
 export const DETAILS_TOPIC = 'home/lamp';
-const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Delivers `contents` to one topic in order, and opens that topic's details. */
 export async function openMessageDetails(

@@ -10,7 +10,7 @@ function pressButton(page, name) {
 
 test.beforeEach(async ({ openApp }) => openApp());
 
-test('acceptance check 1: first broker', async ({ page }) => {
+test('acceptance check 1: First broker', async ({ page }) => {
   await expect(page.getByText('Add your first broker')).toBeVisible();
 
   await pressButton(page, 'Add broker');
@@ -22,7 +22,7 @@ test('acceptance check 1: first broker', async ({ page }) => {
   await expect(getVisibleText(page, 'Disconnected')).toBeVisible();
 });
 
-test('acceptance check 2: port validation', async ({ page }) => {
+test('acceptance check 2: Port validation', async ({ page }) => {
   await pressButton(page, 'Add broker');
   await getField(page, 'Host').fill('127.0.0.1');
   await getField(page, 'Port').fill('70000');
@@ -54,7 +54,7 @@ test('takes the fixes of a connection test into the unsaved form, and then conne
   await pressButton(page, 'Test connection');
   await pressButton(page, 'Use WebSocket');
   await pressButton(page, 'Use MQTT 3.1.1');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
   await expect(getField(page, 'Path')).toHaveValue('/mqtt');
   await pressButton(page, 'Save');
   await page.getByRole('switch', { name: 'Connect Workshop' }).click();

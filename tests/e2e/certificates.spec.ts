@@ -28,7 +28,7 @@ function getStatus(page, label) {
   return getVisibleText(page, label, { exact: true });
 }
 
-test('acceptance check 9: certificate mode', async ({ page, selfSignedBroker, addBroker, openApp }) => {
+test('acceptance check 9: Certificate mode', async ({ page, selfSignedBroker, addBroker, openApp }) => {
   await addBroker(
     { port: selfSignedBroker.ports.tls, tls: true, validation: 'full' },
     { isConnected: false },

@@ -7,7 +7,7 @@ async function searchFor(page, text) {
 
 const getResults = (page) => page.getByTestId('search-result').filter({ visible: true });
 
-test('acceptance check 5: live search', async ({ page, broker, openBroker }) => {
+test('acceptance check 5: Live search', async ({ page, broker, openBroker }) => {
   await openBroker();
   await broker.publish('home/lamp/1', '{"state":"ON"}');
   await searchFor(page, 'lamp');

@@ -4,22 +4,21 @@ import type { Page } from '@playwright/test';
 
 import { startBroker } from '../../dev/sampleBroker/startBroker';
 import { expect, getVisibleText, readClipboard, setNetworkType, test } from './support/fixtures';
-import { chooseBrokerAction, getCrumbs, getTopicRow } from './support/topicTree';
+import {
+  chooseBrokerAction,
+  getCrumbs,
+  getTopicRow,
+  getTopicRows,
+  waitForSavedTopics,
+} from './support/topicTree';
 
 const LONG_PRESS_MS = 800;
-const SAVE_DELAY_MS = 3_000;
 
 function getTextColor(page: Page, text: string) {
   return page
     .getByLabel('Payload content')
     .getByText(text, { exact: true })
     .evaluate((element) => getComputedStyle(element).color);
-}
-
-/** A reload is a kill without a visit to the background, so it waits for the next batch to be saved. */
-async function restartApp(page: Page, openApp: () => Promise<void>) {
-  await page.waitForTimeout(SAVE_DELAY_MS);
-  await openApp();
 }
 
 test('acceptance check 3: Receive a message', async ({ page, broker, openBroker }) => {
@@ -83,7 +82,8 @@ test('acceptance check 12: Favorites', async ({ page, broker, openBroker, openAp
   await page.getByRole('button', { name: 'Back' }).click();
   await chooseBrokerAction(page, 'Favorites and recents');
   await expect(favorite).toBeInViewport();
-  await restartApp(page, openApp);
+  await waitForSavedTopics(page);
+  await openApp();
   await page.getByRole('button', { name: 'Open Home' }).click();
   await chooseBrokerAction(page, 'Favorites and recents');
   await expect(favorite).toBeInViewport();
@@ -110,7 +110,8 @@ test('shows the last messages after a restart without a network', async ({
   await broker.publish('thermostat', '21.5');
   await expect(getTopicRow(page, 'thermostat')).toBeVisible();
 
-  await restartApp(page, openApp);
+  await waitForSavedTopics(page);
+  await openApp();
   await page.getByRole('button', { name: 'Open Home' }).click();
   await setNetworkType(page, 'none');
 
@@ -146,6 +147,17 @@ test('holds the tree still while paused and counts what arrives', async ({ page,
   await expect(getTopicRow(page, 'counter')).toContainText('first');
   await page.getByRole('button', { name: 'Resume updates' }).click();
   await expect(getTopicRow(page, 'counter')).toContainText('second');
+});
+
+test('sorts the tree by the busiest topic', async ({ page, broker, openBroker }) => {
+  await openBroker();
+  for (const topic of ['alpha', 'zulu', 'zulu']) await broker.publish(topic, '1');
+  await expect(getTopicRow(page, 'zulu')).toContainText('2 msgs');
+
+  await page.getByRole('button', { name: /^Sort topics/ }).click();
+  await page.getByRole('radio', { name: /^Busiest/ }).click();
+
+  await expect(getTopicRows(page)).toHaveText([/^zulu/, /^alpha/]);
 });
 
 test('opens a message beside the tree on a tablet', async ({ page, broker, openBroker }) => {

@@ -77,7 +77,11 @@ test('saves a fix to the stored broker and tests again', async () => {
 
 test('hands a fix of the draft to the form and stores nothing', async () => {
   const saveSettings = jest.fn();
-  getState().setDraft({ settings: createBrokerSettings({ port: broker.ports.tcp }), saveSettings });
+  getState().setDraft({
+    settings: createBrokerSettings({ port: broker.ports.tcp }),
+    saveSettings,
+    saveForm: jest.fn(),
+  });
   await getState().startTest();
 
   await getState().applyFix({ mqttVersion: '3.1.1' });

@@ -68,6 +68,7 @@ export function useBrokerForm({ broker, storedPassword }: BrokerFormSource): Bro
       password: password || undefined,
       saveSettings: (settings) =>
         form.reset({ ...toFormValues(settings, password), name }, { keepDefaultValues: true }),
+      saveForm: () => void form.handleSubmit(saveValues)(),
     });
     router.navigate(getConnectionTestHref());
   }

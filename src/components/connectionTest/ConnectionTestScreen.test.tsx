@@ -3,11 +3,12 @@ import { Linking } from 'react-native';
 
 import { readFixture, readFixtureDer } from '../../../dev/testing/importFixtures';
 import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/userActions';
+import { pressButton, typeText } from '../../../dev/testing/userActions';
 import { SocketError } from '../../services/transport/SocketError';
-import { getConnectionTestHref } from '../navigation/routes';
+import { getBrokerEditorHref, getConnectionTestHref } from '../navigation/routes';
 
 const PASSED_TEXT = 'These settings work.';
+const UNACCEPTABLE_PROTOCOL_VERSION = 1;
 
 let app;
 
@@ -34,6 +35,20 @@ test('connects the broker after a test that passed', async () => {
   await pressButton('Connect');
 
   expect(app.stores.connectionStore.getState().connections[getBroker().id].status).toBe('connected');
+});
+
+test('saves an unsaved form with its fix after a test that passed, and closes the editor', async () => {
+  app.fakeBroker.refuseConnect(UNACCEPTABLE_PROTOCOL_VERSION);
+  await renderApp(app, getBrokerEditorHref());
+  await typeText('Host', 'broker.local');
+  await pressButton('Test connection');
+  app.fakeBroker.connectFailure = undefined;
+  await pressButton('Use MQTT 3.1.1');
+
+  await pressButton('Save broker');
+
+  expect(getBroker()).toMatchObject({ host: 'broker.local', mqttVersion: '3.1.1' });
+  expect(screen).toHavePathname('/');
 });
 
 describe('an untrusted certificate', () => {

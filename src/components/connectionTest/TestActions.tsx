@@ -14,7 +14,18 @@ function useSuccessAction(brokerId: string | undefined): FixAction {
     'connectionStore',
     (state) => state.connections[brokerId ?? '']?.status === 'connected',
   );
-  if (!brokerId || isConnected) return { label: 'Done', icon: 'checkmark', onPress: goBack };
+  const draft = useAppStore('connectionTestStore', (state) => state.draft);
+  if (!brokerId) {
+    return {
+      label: 'Save broker',
+      icon: 'checkmark',
+      onPress() {
+        goBack();
+        draft?.saveForm();
+      },
+    };
+  }
+  if (isConnected) return { label: 'Done', icon: 'checkmark', onPress: goBack };
   return {
     label: 'Connect',
     icon: 'flash-outline',

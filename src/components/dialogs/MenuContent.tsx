@@ -12,6 +12,8 @@ export interface MenuItem {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** A mark after the label, such as a badge. */
+  accessory?: ReactNode;
   isDestructive?: boolean;
   /** Set on every item of a menu that picks one value. */
   isSelected?: boolean;
@@ -38,6 +40,7 @@ export function MenuContent({ items, onClose }: { items: MenuItem[]; onClose: ()
             <AppText color={item.isDestructive ? 'error' : 'text'}>{item.label}</AppText>
             {item.detail !== undefined && <AppText variant="secondary">{item.detail}</AppText>}
           </View>
+          {item.accessory}
           {item.isSelected && <Icon name="checkmark" color="accent" />}
         </Touchable>
       ))}

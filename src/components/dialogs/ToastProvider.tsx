@@ -7,12 +7,14 @@ import { createThemedStyles } from '../theme/ThemeContext';
 import { RADIUS, SPACING, TONE_COLORS } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { TONE_ICONS } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { playHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { TRANSITION_DURATION_MS, usePresenceProgress } from './usePresenceProgress';
 import { type Toast, ToastContext } from './useToast';
 
 const BASE_DURATION_MS = 2_000;
+const BASE_DURATION_WITH_ACTION_MS = 8_000;
 const DURATION_PER_CHARACTER_MS = 50;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -35,7 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Sits at the top, where the keyboard cannot cover it, and lets touches through. */
+/** Sits at the top, where the keyboard cannot cover it, and without an action lets touches through. */
 function ToastView({ toast, onHidden }: { toast: Toast; onHidden: () => void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -47,7 +49,8 @@ function ToastView({ toast, onHidden }: { toast: Toast; onHidden: () => void }):
   }));
 
   useEffect(() => {
-    const durationMs = BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
+    const baseDurationMs = toast.action ? BASE_DURATION_WITH_ACTION_MS : BASE_DURATION_MS;
+    const durationMs = baseDurationMs + toast.message.length * DURATION_PER_CHARACTER_MS;
     const timers = [
       setTimeout(() => setExpiredToast(toast), durationMs),
       setTimeout(onHidden, durationMs + TRANSITION_DURATION_MS),
@@ -56,12 +59,15 @@ function ToastView({ toast, onHidden }: { toast: Toast; onHidden: () => void }):
   }, [toast, onHidden]);
 
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
+    <View
+      style={[styles.container, toast.action && styles.touchableContainer, { top: insets.top + SPACING.xs }]}
+    >
       <Animated.View role="status" style={[styles.toast, transition]}>
         <Icon name={TONE_ICONS[toast.tone]} color={TONE_COLORS[toast.tone].foreground} />
         <AppText variant="bodyStrong" style={styles.message}>
           {toast.message}
         </AppText>
+        {toast.action && <Button variant="plain" {...toast.action} style={styles.action} />}
       </Animated.View>
     </View>
   );
@@ -75,6 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  touchableContainer: { pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,4 +96,5 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.22)',
   },
   message: { flexShrink: 1, maxWidth: 480 },
+  action: { marginVertical: -SPACING.md, marginRight: -SPACING.md },
 }));

@@ -3,6 +3,8 @@ import { createContext, useContext } from 'react';
 export interface Toast {
   tone: 'success' | 'error' | 'warning' | 'neutral';
   message: string;
+  /** A next step that can also be reached another way, since the toast disappears. */
+  action?: { label: string; onPress: () => void };
 }
 
 export const ToastContext = createContext<(toast: Toast) => void>(() => {

@@ -1,7 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { DETAILS_TOPIC, openMessageDetails } from '../../../dev/testing/openMessageDetails';
+import { advanceTime } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/userActions';
+import { createDeviceListMessage } from '../../../dev/testing/zigbeeFixtures';
 
 const HOUR_MS = 3_600_000;
 
@@ -162,4 +164,26 @@ test('opening a topic records it as recent', async () => {
   const { app, broker } = await openMessageDetails(['ON']);
 
   expect(app.stores.bookmarkStore.getState().recents).toEqual([{ brokerId: broker.id, path: DETAILS_TOPIC }]);
+});
+
+describe('the Controls button', () => {
+  test('opens the Zigbee device that reports on the topic', async () => {
+    const { app, broker } = await openMessageDetails(['{"state":"ON"}']);
+    const { topic, text } = createDeviceListMessage(
+      [{ ieee_address: '0x01', friendly_name: 'lamp' }],
+      'home',
+    );
+    app.fakeBroker.deliverMessage(topic, text);
+    await advanceTime();
+
+    await pressButton('Controls');
+
+    expect(screen).toHavePathname(`/brokers/${broker.id}/device`);
+  });
+
+  test('is absent on any other topic', async () => {
+    await openMessageDetails(['{"state":"ON"}']);
+
+    expect(screen.queryByRole('button', { name: 'Controls' })).toBeNull();
+  });
 });

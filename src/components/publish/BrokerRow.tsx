@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatAddress } from '../../services/formatting';
 import type { Broker } from '../../types/broker';
 import { useAppStore } from '../app/useAppStore';
-import { UnverifiedBadge } from '../brokers/SecurityBadge';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { useStatusLabel } from '../brokers/useStatusLabel';
 import { useConnectionState } from '../connection/useConnectionState';
 import { useDialogs } from '../dialogs/useDialogs';
@@ -30,6 +30,7 @@ export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
     const items = brokers.map((option) => ({
       label: option.name,
       detail: formatAddress(option),
+      accessory: <UnverifiedLock broker={option} />,
       isSelected: option.id === broker.id,
       onPress: () => onChange(option.id),
     }));
@@ -39,7 +40,7 @@ export function BrokerRow({ broker, onChange }: BrokerRowProps): ReactNode {
   return (
     <Row label="Broker" detail={status === 'connected' ? undefined : offlineDetail} onPress={showBrokers}>
       <View style={styles.value}>
-        <UnverifiedBadge broker={broker} />
+        <UnverifiedLock broker={broker} size={16} />
         <StatusDot tone={tone} />
         <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
           {broker.name}

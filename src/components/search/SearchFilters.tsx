@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SearchRequest } from '../../types/search';
 import { useAppStore } from '../app/useAppStore';
+import { UnverifiedLock } from '../brokers/SecurityBadge';
 import { useDialogs } from '../dialogs/useDialogs';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -53,18 +54,17 @@ export function SearchFilters({ request, isScanning, onChange }: SearchFiltersPr
   const brokers = useAppStore('brokerStore', (state) => state.brokers);
   const dialogs = useDialogs();
   const { includesTopics, includesPayloads, brokerId } = request;
-  const brokerLabel = brokers.find(({ id }) => id === brokerId)?.name ?? ALL_BROKERS_LABEL;
+  const selectedBroker = brokers.find(({ id }) => id === brokerId);
+  const brokerLabel = selectedBroker?.name ?? ALL_BROKERS_LABEL;
 
   function showBrokerMenu(): void {
-    const choices = [{ id: undefined, name: ALL_BROKERS_LABEL }, ...brokers];
-    dialogs.showMenu({
-      title: 'Search in',
-      items: choices.map(({ id, name }) => ({
-        label: name,
-        isSelected: id === brokerId,
-        onPress: () => onChange({ brokerId: id }),
-      })),
-    });
+    const items = [undefined, ...brokers].map((broker) => ({
+      label: broker?.name ?? ALL_BROKERS_LABEL,
+      accessory: broker && <UnverifiedLock broker={broker} />,
+      isSelected: broker?.id === brokerId,
+      onPress: () => onChange({ brokerId: broker?.id }),
+    }));
+    dialogs.showMenu({ title: 'Search in', items });
   }
 
   // Turning one scope off turns the other on, so that there is always something to search.
@@ -91,6 +91,7 @@ export function SearchFilters({ request, isScanning, onChange }: SearchFiltersPr
         onPress={showBrokerMenu}
         style={styles.brokerChip}
       />
+      {selectedBroker && <UnverifiedLock broker={selectedBroker} size={14} />}
       <SearchStatus request={request} isScanning={isScanning} />
     </View>
   );

@@ -1,7 +1,9 @@
+import { createShortcutLink } from '../../services/shortcuts/shortcutLinks';
 import type { PublishDraft } from '../../types/templates';
 import { useAppStore } from '../app/useAppStore';
 import { useDialogs } from '../dialogs/useDialogs';
 import { useToast } from '../dialogs/useToast';
+import { useCopy } from '../ui/useCopy';
 import { describeSaveError } from './describeSaveError';
 
 export const MISSING_NAME_MESSAGE = 'Enter a name';
@@ -11,6 +13,15 @@ export function useSaveAsShortcut(): (draft: PublishDraft, defaultName?: string)
   const saveTemplate = useAppStore('templateStore', (state) => state.saveTemplate);
   const dialogs = useDialogs();
   const showToast = useToast();
+  const copyText = useCopy();
+
+  function confirmSave(templateId: string): undefined {
+    showToast({
+      tone: 'success',
+      message: 'Shortcut saved',
+      action: { label: 'Copy link', onPress: () => copyText(createShortcutLink(templateId), 'Link') },
+    });
+  }
 
   return async (draft, defaultName) => {
     // Saving inside the prompt keeps it open, with the typed name, when the save fails.
@@ -23,11 +34,8 @@ export function useSaveAsShortcut(): (draft: PublishDraft, defaultName?: string)
       findError: (name) =>
         name.trim() === ''
           ? MISSING_NAME_MESSAGE
-          : saveTemplate({ name: name.trim(), draft }).then(() => undefined, describeSaveError),
+          : saveTemplate({ name: name.trim(), draft }).then(({ id }) => confirmSave(id), describeSaveError),
     });
-    if (savedName !== undefined) {
-      showToast({ tone: 'success', message: 'Shortcut saved' });
-    }
     return savedName !== undefined;
   };
 }

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+const SAVE_DELAY_MS = 3_000;
+
 /** Returns the rows of the topmost tree screen. */
 export function getTopicRows(page: Page) {
   return page.getByTestId('topic-row').filter({ visible: true });
@@ -17,4 +19,9 @@ export function getCrumbs(page: Page) {
 export async function chooseBrokerAction(page: Page, label: string) {
   await page.getByRole('button', { name: 'Broker actions' }).click();
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
+}
+
+/** A reload is a kill without a visit to the background, so only the topics of a saved batch survive it. */
+export function waitForSavedTopics(page: Page) {
+  return page.waitForTimeout(SAVE_DELAY_MS);
 }
