@@ -23,7 +23,13 @@ interface BrokerFailureProps {
   failure: ConnectionFailure;
 }
 
-function useFixAction({ broker, failure }: BrokerFailureProps): { label: string; onPress: () => void } {
+interface FailureAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** Returns the fix for a failure whose cause is already known. */
+function useFixAction({ broker, failure }: BrokerFailureProps): FailureAction | undefined {
   const { brokerStore } = useAppStores();
   const reportFailure = useReportFailure();
 
@@ -37,26 +43,34 @@ function useFixAction({ broker, failure }: BrokerFailureProps): { label: string;
   if (SIGN_IN_ERROR_CODES.includes(failure.code)) {
     return { label: 'Edit sign-in', onPress: () => router.push(getBrokerEditorHref(broker.id)) };
   }
-  return { label: 'Find the cause', onPress: () => router.push(getConnectionTestHref(broker.id)) };
+  return undefined;
 }
 
-/** The reason for a failed attempt, with the shortest way to its fix. */
+function ActionLink({ label, onPress }: FailureAction): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <AppText variant="label" color="accent">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The reason for a failed attempt, with the shortest way to its fix and the way to the connection test. */
 export function BrokerFailure({ broker, failure }: BrokerFailureProps): ReactNode {
   const fixAction = useFixAction({ broker, failure });
   const { title, detail } = describeFailure(failure, broker);
   const isOffline = failure.code === 'noNetwork';
+  const needsDetail = isOffline || failure.code === 'closedAfterSubscribe';
 
   return (
     <View style={styles.line}>
       <AppText variant="secondary" style={styles.reason}>
-        {isOffline ? `${title}. ${detail}` : title}
+        {needsDetail ? `${title}. ${detail}` : title}
       </AppText>
+      {fixAction && <ActionLink {...fixAction} />}
       {!isOffline && (
-        <Touchable onPress={fixAction.onPress} style={styles.action}>
-          <AppText variant="label" color="accent">
-            {fixAction.label}
-          </AppText>
-        </Touchable>
+        <ActionLink label="Find the cause" onPress={() => router.push(getConnectionTestHref(broker.id))} />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { advanceTime, createPhoneApp, renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, pressControl } from '../../../dev/testing/userActions';
+import { MqttError } from '../../services/mqtt/MqttError';
 
 function toggleConnection() {
   return pressControl('switch', 'Connect Home');
@@ -68,9 +69,23 @@ test('shows the reason for a refusal', async () => {
   expect(screen.getByText('Not authorized')).toBeOnTheScreen();
 });
 
-test('leads from a certificate error to the connection test', async () => {
+test('names the filter over which the broker closed the connection', async () => {
+  const app = await renderBrokerList();
+  await toggleConnection();
+
+  act(() =>
+    app.fakeBroker.dropConnections(new MqttError('closedAfterSubscribe', 'closed', { filter: 'aws/#' })),
+  );
+
+  expect(screen.getByText(/when asked for aws\/#/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a certificate error', (fakeBroker) => fakeBroker.failCertificateValidation()],
+  ['a refused sign-in', (fakeBroker) => fakeBroker.refuseConnect()],
+])('leads from %s to the connection test', async (_name, arrangeFailure) => {
   const app = await renderBrokerList({ tls: true });
-  app.fakeBroker.failCertificateValidation();
+  arrangeFailure(app.fakeBroker);
   await toggleConnection();
 
   await pressButton('Find the cause');
