@@ -6,6 +6,7 @@ import { encodePublish } from '../src/services/mqtt/encodePublish';
 import { MqttError } from '../src/services/mqtt/MqttError';
 import { TypedEmitter } from '../src/services/mqtt/TypedEmitter';
 import { SocketError } from '../src/services/transport/SocketError';
+import { waitForDelay } from '../src/services/waitForDelay';
 import type {
   ConnectionFailure,
   ConnectOptions,
@@ -143,7 +144,7 @@ export class FakeMqttClient implements MqttClient {
   async ping(timeoutMs: number): Promise<number> {
     this.assertConnected();
     if (!this.broker.isSilent) return ROUND_TRIP_MS;
-    await new Promise((resolve) => setTimeout(resolve, timeoutMs));
+    await waitForDelay(timeoutMs);
     const failure = new MqttError('keepAliveTimeout', `No data within ${timeoutMs} ms of PINGREQ`);
     if (this.isConnected) this.dropConnection(failure);
     throw failure;

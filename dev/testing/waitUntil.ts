@@ -1,3 +1,5 @@
+import { waitForDelay } from '../../src/services/waitForDelay';
+
 const POLL_INTERVAL_MS = 10;
 
 /** Polls `condition` on real timers, and throws with its source text after `timeoutMs`. */
@@ -5,6 +7,6 @@ export async function waitUntil(condition: () => unknown, timeoutMs = 30_000): P
   const deadline = Date.now() + timeoutMs;
   while (!condition()) {
     if (Date.now() > deadline) throw new Error(`Not true within ${timeoutMs} ms: ${condition}`);
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(POLL_INTERVAL_MS);
   }
 }

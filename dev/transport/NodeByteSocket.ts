@@ -1,5 +1,6 @@
 import type { Socket } from 'node:net';
 
+import { toPlainUint8Array } from '../../src/services/bytes';
 import { SocketError } from '../../src/services/transport/SocketError';
 import type { ByteSocket } from '../../src/types/transport';
 
@@ -38,7 +39,7 @@ export class NodeByteSocket implements ByteSocket {
         Math.min(this.socket.readableLength, MAX_CHUNK_BYTE_COUNT),
       );
       // A plain Uint8Array, as on the phone: `slice` on a Buffer would not copy.
-      if (chunk) return new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length);
+      if (chunk) return toPlainUint8Array(chunk);
       if (this.failure) throw this.failure;
       if (this.socket.readableEnded || this.socket.closed) break;
       await new Promise<void>((resolve) => {

@@ -1,7 +1,7 @@
-import { Buffer } from 'buffer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCertificateRepository } from '../database/certificateRepository';
+import { decodeBase64, encodeBase64 } from '../services/bytes';
 import { CertificateError } from '../services/certificates/CertificateError';
 import { getContentId, readCaFile, readIdentityFiles } from '../services/certificates/importCertificates';
 import { MAX_FILE_BYTE_COUNT } from '../services/certificates/importLimits';
@@ -41,11 +41,11 @@ interface NewCertificate {
 
 /** The secret under `dataRef` has one base64 line per DER certificate or PKCS#12 container. */
 function encodeSecretData(items: Uint8Array[]): string {
-  return items.map((bytes) => Buffer.from(bytes).toString('base64')).join('\n');
+  return items.map(encodeBase64).join('\n');
 }
 
 function decodeSecretData(data: string): Uint8Array[] {
-  return data.split('\n').map((line) => new Uint8Array(Buffer.from(line, 'base64')));
+  return data.split('\n').map(decodeBase64);
 }
 
 export function createCertificateStore(context: {

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { encodeBase64 } from '../../services/bytes';
 import type { DecodedImage, ImageFormat } from '../../services/decoders/decoderTypes';
-import { encodeBase64 } from '../../services/export/encodeBase64';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';

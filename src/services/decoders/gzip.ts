@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import { buf as updateCrc32 } from 'crc-32';
 import { Gunzip } from 'fflate';
 
+import { toPlainUint8Array } from '../bytes';
 import { DecodeError } from './DecodeError';
 
 // RFC 1952: a 10-byte header, and a trailer of the CRC-32 and the uncompressed size.
@@ -72,6 +73,5 @@ export function decompressGzip(bytes: Uint8Array, maxByteCount: number): Uint8Ar
   }
   checkMember(member, lastTrailer);
 
-  const output = Buffer.concat(chunks);
-  return new Uint8Array(output.buffer, output.byteOffset, output.length);
+  return toPlainUint8Array(Buffer.concat(chunks));
 }

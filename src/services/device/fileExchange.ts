@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '../../types/dependencies';
+import { toPlainUint8Array } from '../bytes';
 
 export const fileExchange: FileExchange = {
   async pickFile(maxByteCount) {
@@ -34,8 +35,7 @@ export const fileExchange: FileExchange = {
     const fileHandle = file.open();
     try {
       for await (const chunk of chunks) {
-        // Expo's native side takes a plain Uint8Array, not a subclass such as Buffer.
-        fileHandle.writeBytes(new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.byteLength));
+        fileHandle.writeBytes(toPlainUint8Array(chunk));
       }
     } finally {
       fileHandle.close();

@@ -1,6 +1,7 @@
 import type { SharedFile } from '../../types/dependencies';
 import type { BranchPath, Message, TopicReader } from '../../types/topics';
 import { encodeText } from '../payloads/textEncoding';
+import { waitForDelay } from '../waitForDelay';
 import { getExportFileName } from './exportFileName';
 import { HISTORY_FORMATS, type HistoryFormat, type HistoryFormatId } from './historyFormats';
 
@@ -35,7 +36,7 @@ async function* generateChunks(
       yield encodeText(format.formatMessages(batch));
       batch = [];
       byteCount = 0;
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForDelay(0);
     }
   }
 }

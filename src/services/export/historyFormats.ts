@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import type { MqttMessage } from '../../types/mqtt';
+import { encodeBase64 } from '../bytes';
 import { decodeTextPayload } from '../payloads/textEncoding';
-import { encodeBase64 } from './encodeBase64';
 
 export type HistoryFormatId = 'jsonLines' | 'csv';
 

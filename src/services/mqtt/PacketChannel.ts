@@ -1,6 +1,7 @@
 import type { ConnectionFailure } from '../../types/mqtt';
 import type { ByteSocket } from '../../types/transport';
 import { SocketError } from '../transport/SocketError';
+import { waitForDelay } from '../waitForDelay';
 import { Deferred } from './Deferred';
 import { MqttError, toConnectionFailure } from './MqttError';
 import { PacketSplitter, type RawPacket } from './PacketSplitter';
@@ -123,7 +124,7 @@ export class PacketChannel {
   }
 
   private async yieldToEventLoop(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForDelay(0);
     this.busySince = Date.now();
   }
 

@@ -1,6 +1,7 @@
 import type { MqttClient, MqttMessage } from '../../types/mqtt';
 import { MqttError } from '../mqtt/MqttError';
 import { TOPIC_LIMITS } from '../topics/limits';
+import { waitForDelay } from '../waitForDelay';
 
 /** MQTT has no end marker for retained messages, so the list ends when no new topic arrives for this long. */
 const QUIET_PERIOD_MS = 750;
@@ -11,10 +12,6 @@ export interface RetainedList {
   messages: MqttMessage[];
   /** True when the broker holds more than the app's limits allow. */
   isTruncated: boolean;
-}
-
-export function waitFor(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 /** Asks the broker what it retains now, by subscribing to `filter` on a connection without other subscriptions. */
@@ -47,7 +44,7 @@ export async function listRetainedMessages(
     let previousCount: number;
     do {
       previousCount = messagesByTopic.size;
-      await waitFor(QUIET_PERIOD_MS);
+      await waitForDelay(QUIET_PERIOD_MS);
       // The reply queues behind the messages in transit, so a slow link does not end the list early.
       await client.ping(PING_TIMEOUT_MS);
       onProgress?.(messagesByTopic.size);

@@ -1,6 +1,6 @@
 import type { ConnectionFailure, MessageProperties, MqttClient, MqttMessage, Qos } from '../../types/mqtt';
 import { toConnectionFailure } from '../mqtt/MqttError';
-import { waitFor } from './listRetainedMessages';
+import { waitForDelay } from '../waitForDelay';
 
 /** At most 500 messages a second, so that subscribers are not flooded. */
 const BATCH_MESSAGE_COUNT = 25;
@@ -56,7 +56,7 @@ export async function publishRetained(
     start += BATCH_MESSAGE_COUNT
   ) {
     const batch = messages.slice(start, start + BATCH_MESSAGE_COUNT);
-    await Promise.all([...batch.map(publishOne), waitFor(BATCH_INTERVAL_MS)]);
+    await Promise.all([...batch.map(publishOne), waitForDelay(BATCH_INTERVAL_MS)]);
     onProgress(start + batch.length);
   }
   return report;

@@ -1,5 +1,3 @@
-import { Buffer } from 'buffer';
-
 import type { BrokerSocketModule, NativeTlsOptions } from '../../../modules/broker-socket';
 import {
   type ByteSocket,
@@ -8,6 +6,7 @@ import {
   type SocketOptions,
   type TlsOptions,
 } from '../../types/transport';
+import { decodeBase64, encodeBase64, toPlainUint8Array } from '../bytes';
 import { createId } from '../identifiers';
 import { SocketError, type SocketErrorDetails } from './SocketError';
 import { waitWithTimeout } from './waitWithTimeout';
@@ -17,18 +16,6 @@ import { waitWithTimeout } from './waitWithTimeout';
  * name resolution on Android, which takes no timeout.
  */
 const NATIVE_TIMEOUT_MARGIN_MS = 500;
-
-function encodeBase64(bytes: Uint8Array): string {
-  return Buffer.from(bytes).toString('base64');
-}
-
-/**
- * Expo identifies a typed array by its constructor's name, and throws a C++ exception for a subclass
- * such as `Buffer`. The result shares the memory of `bytes`.
- */
-function toPlainUint8Array(bytes: Uint8Array): Uint8Array {
-  return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
 
 function toNativeTlsOptions({ identity, trustAnchors, ...options }: TlsOptions): NativeTlsOptions {
   return {
@@ -58,7 +45,7 @@ async function connectSocket(
     .open(socketId, host, port, timeoutMs, tls ? toNativeTlsOptions(tls) : null)
     .catch(throwAsSocketError);
   const { errorCode, errorMessage = '', tcpConnectMs } = result;
-  const peerCertificates = result.peerCertificates.map((text) => new Uint8Array(Buffer.from(text, 'base64')));
+  const peerCertificates = result.peerCertificates.map(decodeBase64);
   if (errorCode) throw createNativeError(errorCode, errorMessage, { peerCertificates, tcpConnectMs });
 
   return {

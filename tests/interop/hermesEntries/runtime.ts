@@ -1,4 +1,4 @@
-const waitFor = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+import { waitForDelay } from '../../../src/services/waitForDelay';
 
 const scenarios = {
   getEngine: () => HermesInternal.getRuntimeProperties()['OSS Release Version'],
@@ -9,13 +9,13 @@ const scenarios = {
     setTimeout(() => events.push('early'), 0);
     clearTimeout(setTimeout(() => events.push('cleared'), 0));
     queueMicrotask(() => events.push('microtask'));
-    await waitFor(60);
+    await waitForDelay(60);
     return events;
   },
   async iterateAsynchronously() {
     async function* generateNumbers() {
       yield 1;
-      await waitFor(0);
+      await waitForDelay(0);
       yield 2;
     }
     const numbers = [];
