@@ -1,6 +1,7 @@
 import './preview/disablePerformanceTracks';
 import '@expo/metro-runtime';
 import './preview/launchLink';
+import './preview/coveredScreens.css';
 
 import { registerRootComponent } from 'expo';
 
