@@ -59,6 +59,21 @@ test('keeps the old password when an edit cannot be written', async () => {
   expect(await getState().getPassword(broker.id)).toBe('old');
 });
 
+test('keeps the old password when another change follows an edit that cannot be written', async () => {
+  const broker = await context.app.addBroker({}, 'old');
+  jest.spyOn(context.app.dependencies.keyValueStore, 'setItem').mockImplementationOnce(async () => {
+    void getState().setWasConnected(broker.id, true);
+    throw new Error('disk full');
+  });
+
+  await expect(
+    getState().saveBroker({ brokerId: broker.id, settings: broker, password: 'new' }),
+  ).rejects.toThrow();
+  await context.app.restart();
+
+  expect(await getState().getPassword(broker.id)).toBe('old');
+});
+
 test('stores no secret for a broker that cannot be written', async () => {
   failWrites();
 

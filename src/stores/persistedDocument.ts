@@ -1,13 +1,17 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { DocumentRepository } from '../database/documentRepository';
+import { createTaskQueue } from '../services/taskQueue';
 import type { NoticeSubject } from '../types/notices';
 import type { NoticeState } from './noticeStore';
 
 export interface PersistedDocument<Value> {
   /** Never rejects: an unreadable document becomes a notice. */
   load(): Promise<void>;
-  /** Applies `getNextValue` at once. If the write fails, reverts, adds a notice and rejects. */
+  /**
+   * Applies `getNextValue` at once. If the write fails, adds a notice, and reverts and rejects this
+   * update and those queued after it.
+   */
   update(getNextValue: (value: Value) => Value): Promise<void>;
 }
 
@@ -28,9 +32,10 @@ export function createPersistedDocument<Value>({
   initialValue,
   onChange,
 }: PersistedDocumentOptions<Value>): PersistedDocument<Value> {
+  const enqueueTask = createTaskQueue();
   let currentValue = initialValue;
   let savedValue = initialValue;
-  let previousWrite: Promise<unknown> = Promise.resolve();
+  let lastWriteError: unknown;
   let failureKind: 'unreadable' | 'writeFailed' = 'writeFailed';
 
   function setValue(value: Value): void {
@@ -56,10 +61,8 @@ export function createPersistedDocument<Value>({
       await repository.save(value);
       savedValue = value;
     } catch (error) {
-      // A later update includes this one, so its write decides the outcome.
-      if (currentValue === value) {
-        setValue(savedValue);
-      }
+      lastWriteError = error;
+      setValue(savedValue);
       reportFailure();
       throw error;
     }
@@ -78,8 +81,12 @@ export function createPersistedDocument<Value>({
 
     update(getNextValue) {
       const value = getNextValue(currentValue);
-      const write = previousWrite.then(() => writeValue(value));
-      previousWrite = write.catch(() => undefined);
+      const earlierWriteError = lastWriteError;
+      const write = enqueueTask(async () => {
+        // After a failure since the call, `value` includes an update whose caller has seen it rejected.
+        if (lastWriteError !== earlierWriteError) throw lastWriteError;
+        await writeValue(value);
+      });
       setValue(value);
       return write;
     },
