@@ -77,7 +77,7 @@ export class FakeBroker {
   }
 }
 
-export class FakeMqttClient implements MqttClient {
+class FakeMqttClient implements MqttClient {
   readonly events = new TypedEmitter<MqttClientEvents>();
   readonly on = this.events.on.bind(this.events);
   isConnected = false;

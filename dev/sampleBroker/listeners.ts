@@ -8,7 +8,7 @@ import tls from 'node:tls';
 import { createWebSocketStream, WebSocketServer } from 'ws';
 
 export const BROKER_HOST = '127.0.0.1';
-export const WEB_SOCKET_PATH = '/mqtt';
+const WEB_SOCKET_PATH = '/mqtt';
 
 type StreamHandler = (stream: Duplex) => void;
 

@@ -2,6 +2,7 @@ import type { TlsOptions } from 'node:tls';
 
 import { Aedes, type AedesOptions, type AuthenticateError } from 'aedes';
 
+import { createTaskQueue } from '../../src/services/taskQueue';
 import type { Qos } from '../../src/types/mqtt';
 import { readServerCredentials } from '../certificates/brokers/brokerCertificates';
 import { BROKER_HOST, type Listener, startTcpListener, startWebSocketListener } from './listeners';
@@ -86,7 +87,7 @@ export async function startBroker({
   const listeners: Listener[] = [];
   const clientMessages: ClientMessage[] = [];
   const messageListeners = new Set<(message: ClientMessage) => void>();
-  let publishQueue: Promise<unknown> = Promise.resolve();
+  const enqueuePublish = createTaskQueue();
 
   aedes.on('publish', ({ topic, payload, qos, retain }, client) => {
     if (!client) return;
@@ -131,15 +132,13 @@ export async function startBroker({
         dup: false,
       } as const;
       // aedes discards a message as a duplicate when a later one overtakes it, so each waits for the last.
-      const delivery = publishQueue.then(
+      return enqueuePublish(
         () =>
           new Promise<void>((resolve, reject) => {
             if (aedes.closed) return resolve();
             aedes.publish(packet, (error) => (error && !aedes.closed ? reject(error) : resolve()));
           }),
       );
-      publishQueue = delivery.catch(() => undefined);
-      return delivery;
     },
     onClientMessage(listener) {
       messageListeners.add(listener);

@@ -20,6 +20,6 @@ export async function launchTopicStores(dependencies: AppDependencies) {
     bookmarkStore,
     topicStore,
     receiveMessage: (fields: Parameters<typeof createMessage>[0]) => addMessage(createMessage(fields)),
-    getReader: () => topicStore.getState().readers[BROKER_ID] ?? topicStore.getState().emptyReader,
+    getReader: () => topicStore.getState().getReader(BROKER_ID),
   };
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createBrokerRepository } from '../database/brokerRepository';
 import { createClientId, createId } from '../services/identifiers';
+import { moveItem } from '../services/moveItem';
 import type { Broker, BrokerSettings } from '../types/broker';
 import { brokerSettingsSchema } from '../types/brokerSchema';
 import type { AppDependencies } from '../types/dependencies';
@@ -141,11 +142,7 @@ export function createBrokerStore(context: {
       },
 
       moveBroker: (fromIndex, toIndex) =>
-        brokersDocument.update((brokers) => {
-          const reorderedBrokers = [...brokers];
-          reorderedBrokers.splice(toIndex, 0, ...reorderedBrokers.splice(fromIndex, 1));
-          return reorderedBrokers;
-        }),
+        brokersDocument.update((brokers) => moveItem(brokers, fromIndex, toIndex)),
 
       async setWasConnected(brokerId, wasConnected) {
         if (get().brokers.some((broker) => broker.id === brokerId && broker.wasConnected !== wasConnected)) {

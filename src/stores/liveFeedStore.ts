@@ -26,8 +26,7 @@ export function createLiveFeedStore(
   { brokerId, path, filter }: { brokerId: string; path: BranchPath; filter: string },
 ): StoreApi<LiveFeedState> {
   function getReader(): TopicReader {
-    const { readers, emptyReader } = topicStore.getState();
-    return readers[brokerId] ?? emptyReader;
+    return topicStore.getState().getReader(brokerId);
   }
 
   return createStore<LiveFeedState>((set) => {

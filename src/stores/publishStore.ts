@@ -6,6 +6,7 @@ import {
   RECENT_PUBLISH_DATABASE,
   type RecentPublishRepository,
 } from '../database/recentPublishRepository';
+import { createTaskQueue } from '../services/taskQueue';
 import type { AppDependencies } from '../types/dependencies';
 import type { NoticeKind } from '../types/notices';
 import type { PublishDraft, PublishOutcome, RecentPublish } from '../types/templates';
@@ -30,7 +31,8 @@ export function createPublishStore(
   const { dependencies, noticeStore } = context;
   /** Opened on first use, so that it does not delay the launch. */
   let repository: RecentPublishRepository | undefined;
-  let previousTask = Promise.resolve();
+  /** SQLite transactions on one connection cannot overlap. */
+  const enqueueTask = createTaskQueue();
 
   async function closeRepository(): Promise<void> {
     await repository?.close().catch(() => undefined);
@@ -51,12 +53,12 @@ export function createPublishStore(
       set({ recentPublishes: { ...get().recentPublishes, [brokerId]: publishes } });
     }
 
-    /** Runs `write`, then reads the broker's entries. Tasks run in call order, since transactions cannot overlap. */
-    function enqueueTask(
+    /** Runs `write`, then reads the broker's entries. */
+    function updatePublishes(
       brokerId: string,
       write?: (repository: RecentPublishRepository) => Promise<void>,
     ): Promise<void> {
-      previousTask = previousTask.then(async () => {
+      return enqueueTask(async () => {
         try {
           repository ??= await openRecentPublishRepository(dependencies);
           await write?.(repository);
@@ -66,23 +68,23 @@ export function createPublishStore(
           await reportFailure(error, write ? 'writeFailed' : 'unreadable');
         }
       });
-      return previousTask;
     }
 
     return {
       recentPublishes: {},
-      loadRecentPublishes: (brokerId) => enqueueTask(brokerId),
+      loadRecentPublishes: (brokerId) => updatePublishes(brokerId),
 
       async sendDraft(draft) {
         const outcome = await sendDraft(context, draft, { keepConnected: true });
         if (outcome.status === 'delivered') {
-          void enqueueTask(draft.brokerId, ({ addPublish }) => addPublish(draft, Date.now()));
+          void updatePublishes(draft.brokerId, ({ addPublish }) => addPublish(draft, Date.now()));
         }
         return outcome;
       },
 
-      removeBroker: (brokerId) => enqueueTask(brokerId, ({ deletePublishes }) => deletePublishes(brokerId)),
-      dispose: () => void previousTask.then(closeRepository),
+      removeBroker: (brokerId) =>
+        updatePublishes(brokerId, ({ deletePublishes }) => deletePublishes(brokerId)),
+      dispose: () => void enqueueTask(closeRepository),
     };
   });
 }

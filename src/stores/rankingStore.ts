@@ -23,8 +23,7 @@ export function createRankingStore(
     let rankingTask: SlicedTask | undefined;
 
     function rankTopics(): void {
-      const { readers, emptyReader } = topicStore.getState();
-      const ranking = new TopicRanking(readers[brokerId] ?? emptyReader);
+      const ranking = new TopicRanking(topicStore.getState().getReader(brokerId));
       rankingTask?.stop();
       rankingTask = createSlicedTask(
         () => ranking.runStep(),

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { toConnectionFailure } from '../services/mqtt/MqttError';
 import { listRetainedMessages, type RetainedList } from '../services/retained/listRetainedMessages';
-import { type PublishReport, publishRetained } from '../services/retained/publishRetained';
+import { type GetContent, type PublishReport, publishRetained } from '../services/retained/publishRetained';
 import { getScopeFilter, type RetainedScope, verifyCleared } from '../services/retained/retainedRules';
-import type { ConnectionFailure, MessageProperties, MqttMessage } from '../types/mqtt';
+import type { ConnectionFailure, MqttMessage } from '../types/mqtt';
 import type { ConnectionStoreState } from './connectionStore';
 import type { TopicState } from './topicStore';
 
@@ -26,8 +26,6 @@ export interface RetainedState {
   /** Stops the running step after its current batch. */
   cancel(): void;
 }
-
-type GetContent = (message: MqttMessage) => { payload: Uint8Array; properties?: MessageProperties };
 
 const getEmptyContent: GetContent = () => ({ payload: new Uint8Array() });
 

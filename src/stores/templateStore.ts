@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTemplateRepository } from '../database/templateRepository';
 import { createId } from '../services/identifiers';
+import { moveItem } from '../services/moveItem';
 import { checkTemplateLimits } from '../services/shortcuts/templateLimits';
 import type { AppDependencies } from '../types/dependencies';
 import { publishDraftSchema, type PublishDraft, type PublishTemplate } from '../types/templates';
@@ -70,14 +71,7 @@ export function createTemplateStore(context: {
       duplicateTemplate: (template) => get().addTemplates([{ ...template, name: `${template.name} copy` }]),
 
       moveTemplate: (fromIndex, toIndex) =>
-        templatesDocument.update((templates) => {
-          const otherTemplates = templates.filter((_, index) => index !== fromIndex);
-          return [
-            ...otherTemplates.slice(0, toIndex),
-            templates[fromIndex],
-            ...otherTemplates.slice(toIndex),
-          ];
-        }),
+        templatesDocument.update((templates) => moveItem(templates, fromIndex, toIndex)),
 
       removeTemplate: (templateId) => removeMatchingTemplates(({ id }) => id === templateId),
       removeBroker: (brokerId) => removeMatchingTemplates((template) => template.brokerId === brokerId),

@@ -6,6 +6,7 @@ import {
   openMessageDatabase,
 } from '../database/messageDatabase';
 import { getDatabaseFault } from '../database/openMigratedDatabase';
+import { createTaskQueue } from '../services/taskQueue';
 import type { TopicTree } from '../services/topics/TopicTree';
 import type { AppDependencies } from '../types/dependencies';
 import type { NoticeKind } from '../types/notices';
@@ -16,7 +17,7 @@ import type { NoticeState } from './noticeStore';
 const SAVE_INTERVAL_MS = 1_000;
 const SAVE_RETRY_INTERVAL_MS = 30_000;
 const MAX_BATCH_RECORD_COUNT = 500;
-const MAX_BATCH_BYTES = 2 * 1024 * 1024;
+const MAX_BATCH_BYTE_COUNT = 2 * 1024 * 1024;
 
 /** A storage fault becomes a notice, and the trees keep working in memory. */
 export interface TopicPersistence {
@@ -45,20 +46,14 @@ export function createTopicPersistence({
   noticeStore,
   treesByBrokerId,
 }: TopicPersistenceContext): TopicPersistence {
+  const enqueueTask = createTaskQueue();
   let database: MessageDatabase | undefined;
-  let previousTask: Promise<unknown> = Promise.resolve();
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   let hasWriteFailed = false;
   let isDisposed = false;
 
   function addNotice(kind: NoticeKind, startOver?: () => Promise<void>): void {
     noticeStore.getState().addNotice({ kind, subject: 'messages', startOver });
-  }
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = previousTask.then(task);
-    previousTask = result.catch(() => undefined);
-    return result;
   }
 
   async function closeDatabase(): Promise<void> {
@@ -118,7 +113,7 @@ export function createTopicPersistence({
 
   async function saveNextBatch(): Promise<void> {
     await enqueueWrite((openDatabase) =>
-      writeUnsavedChanges(openDatabase, MAX_BATCH_RECORD_COUNT, MAX_BATCH_BYTES),
+      writeUnsavedChanges(openDatabase, MAX_BATCH_RECORD_COUNT, MAX_BATCH_BYTE_COUNT),
     );
     saveTimer = undefined;
     scheduleSave();

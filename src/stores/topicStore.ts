@@ -19,6 +19,8 @@ export interface TopicState {
   /** For each paused broker, the number of messages received since the pause began. */
   pausedMessageCounts: Readonly<Record<string, number | undefined>>;
   load(): Promise<void>;
+  /** Returns the broker's entry in `readers`, or `emptyReader`. */
+  getReader(brokerId: string): TopicReader;
   /** Returns a new reader of the current state, also while the broker is paused. */
   getLiveReader(brokerId: string): TopicReader;
   /** Call once per established connection. Returns the function that takes its messages. */
@@ -126,6 +128,8 @@ export function createTopicStore({
         await persistence.restoreTopics((brokerId, record) => getOrCreateTree(brokerId).restoreTopic(record));
         treesByBrokerId.forEach((_tree, brokerId) => publishRevision(brokerId));
       },
+
+      getReader: (brokerId) => get().readers[brokerId] ?? get().emptyReader,
 
       getLiveReader(brokerId) {
         const tree = treesByBrokerId.get(brokerId);

@@ -4,7 +4,7 @@ import type { ByteSocket } from '../../../src/types/transport';
 import { createTestClient, type TestSettings } from './createTestClient';
 
 /** An in-memory socket whose far end is the test. */
-export class ScriptedSocket implements ByteSocket {
+class ScriptedSocket implements ByteSocket {
   readonly peerCertificates = [];
   readonly tcpConnectMs = 0;
   /** The packets that the client has written, decoded by mqtt-packet. */

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TOPIC_MESSAGES } from '../../services/brokers/brokerFormSchema';
 import { findTopicFilterProblem } from '../../services/mqtt/topicValidation';
 import { formatTopic } from '../../services/topics/formatTopic';
+import { TOPIC_PROBLEM_MESSAGES } from '../../services/topics/topicProblemMessages';
 import type { BranchPath } from '../../types/topics';
 import { SPACING } from '../theme/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -24,7 +24,7 @@ export function LiveTab({ brokerId, path, onOpenMessage }: LiveTabProps): ReactN
   function changeFilter(text: string): void {
     const problem = text === '' ? undefined : findTopicFilterProblem(text);
     setFilterText(text);
-    setFilterError(problem && TOPIC_MESSAGES[problem]);
+    setFilterError(problem && TOPIC_PROBLEM_MESSAGES[problem]);
     if (!problem) setValidFilter(text);
   }
 

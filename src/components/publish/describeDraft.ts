@@ -1,8 +1,8 @@
-import { TOPIC_MESSAGES } from '../../services/brokers/brokerFormSchema';
 import { formatNumber } from '../../services/formatting';
 import type { JsonErrorCode } from '../../services/payloads/parseJson';
 import { MAX_MESSAGE_EXPIRY_SEC, type DraftProblem } from '../../services/publishing/buildMessage';
 import type { ConversionProblem } from '../../services/publishing/convertPayload';
+import { TOPIC_PROBLEM_MESSAGES } from '../../services/topics/topicProblemMessages';
 
 const JSON_MESSAGES: Record<JsonErrorCode, string> = {
   unexpectedEnd: 'the JSON is not finished',
@@ -24,7 +24,7 @@ export function describeProblem(problem: DraftProblem | ConversionProblem | unde
     case undefined:
       return undefined;
     case 'invalidTopic':
-      return TOPIC_MESSAGES[problem.topicProblem];
+      return TOPIC_PROBLEM_MESSAGES[problem.topicProblem];
     case 'invalidJson': {
       const { line, column, code } = problem.jsonError;
       return `Line ${line}, column ${column}: ${JSON_MESSAGES[code]}`;

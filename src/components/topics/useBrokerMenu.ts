@@ -53,8 +53,7 @@ export function useBrokerMenu(broker: Broker, path: BranchPath): () => void {
   }
 
   function getMessageItems(): MenuItem[] {
-    const { readers, emptyReader } = topicStore.getState();
-    const reader = readers[broker.id] ?? emptyReader;
+    const reader = topicStore.getState().getReader(broker.id);
     const hasMessages = path === null ? reader.topicCount > 0 : reader.getTopic(path) !== undefined;
     if (!hasMessages) return [];
     return [

@@ -20,8 +20,7 @@ export function useReaderSelection<Value>(
   const { topicStore } = useAppStores();
   const isVisible = useIsScreenVisible();
   return useSyncExternalStore(isVisible ? topicStore.subscribe : subscribeToNothing, () => {
-    const { readers, emptyReader } = topicStore.getState();
-    return selectValue(readers[brokerId] ?? emptyReader);
+    return selectValue(topicStore.getState().getReader(brokerId));
   });
 }
 

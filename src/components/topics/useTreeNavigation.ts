@@ -40,8 +40,7 @@ export function useTreeNavigation(brokerId: string): TreeNavigation {
 
   return {
     openBranch(path) {
-      const { readers, emptyReader } = topicStore.getState();
-      const reader = readers[brokerId] ?? emptyReader;
+      const reader = topicStore.getState().getReader(brokerId);
       const branchPath = reader.skipEmptyLevels(path);
       const topic = hasDetailsPane ? reader.getLatestMessage(branchPath)?.topic : undefined;
       router.push(getBrokerHref(brokerId, { path: branchPath, topic }));

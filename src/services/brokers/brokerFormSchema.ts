@@ -5,9 +5,8 @@ import {
   findPublishTopicProblem,
   findTopicFilterProblem,
   MAX_STRING_BYTE_COUNT,
-  type PublishTopicProblem,
-  type TopicFilterProblem,
 } from '../mqtt/topicValidation';
+import { TOPIC_PROBLEM_MESSAGES } from '../topics/topicProblemMessages';
 import { brokerFormShape, type BrokerFormValues, splitAlpnProtocols } from './brokerForm';
 
 const MAX_PORT = 65_535;
@@ -21,15 +20,6 @@ const MAX_PORTABLE_CLIENT_ID_LENGTH = 23;
 /** Underscores are not valid in DNS, but container and LAN names have them. */
 const HOST_NAME_PATTERN = /^(?=.{1,254}$)[\w-]+(\.[\w-]+)*\.?$/;
 const ALPN_PROTOCOL_PATTERN = /^[\x21-\x7e]{1,255}$/;
-
-export const TOPIC_MESSAGES: Record<PublishTopicProblem | TopicFilterProblem, string> = {
-  empty: 'Enter a topic',
-  tooLong: 'This topic is too long',
-  forbiddenCharacter: 'Remove the invisible control character',
-  containsWildcard: 'A topic to publish to cannot contain + or #',
-  misplacedSingleLevelWildcard: '+ must be a whole level, as in home/+/state',
-  misplacedMultiLevelWildcard: '# must be the whole last level, as in home/#',
-};
 
 /** Messages by field path. A field without a problem has a falsy value. */
 type FieldMessages = Record<string, string | false | undefined>;
@@ -87,7 +77,9 @@ function checkSubscriptions({ subscriptions }: BrokerFormValues): FieldMessages 
     filters.map((filter, index) => {
       const problem = findTopicFilterProblem(filter);
       const isRepeated = filters.indexOf(filter) < index;
-      const message = problem ? TOPIC_MESSAGES[problem] : isRepeated && 'This filter is already in the list';
+      const message = problem
+        ? TOPIC_PROBLEM_MESSAGES[problem]
+        : isRepeated && 'This filter is already in the list';
       return [`subscriptions.${index}.filter`, message];
     }),
   );
@@ -106,7 +98,10 @@ function checkSession(values: BrokerFormValues): FieldMessages {
 
 function checkWill({ will }: BrokerFormValues): FieldMessages {
   const problem = findPublishTopicProblem(will.topic);
-  return { 'will.topic': problem && TOPIC_MESSAGES[problem], 'will.payload': checkLength(will.payload) };
+  return {
+    'will.topic': problem && TOPIC_PROBLEM_MESSAGES[problem],
+    'will.payload': checkLength(will.payload),
+  };
 }
 
 /** A field that the editor hides, such as the path without WebSocket, never blocks saving. */

@@ -28,7 +28,7 @@ const QUANTITY_PATTERN =
   /^(?!0x)([-+]?(?:\d+(?:\.\d+)?|\.\d+)(?:e[-+]?\d+)?)\s*([a-z%‰°µμΩ℃℉€$£][a-z%°µμΩ/·²³]{0,7}[23]?)?$/i;
 
 /** Parses a number, a number with a unit, a boolean or ON/OFF. */
-export function parseReading(source: string): Reading | undefined {
+function parseReading(source: string): Reading | undefined {
   const text = source.length > MAX_READING_LENGTH ? '' : source.trim();
   const quantityMatch = QUANTITY_PATTERN.exec(text);
   if (quantityMatch) {

@@ -2,7 +2,7 @@ import type { TopicReader } from '../../types/topics';
 import { foldCase } from '../payloads/searchQuery';
 import { getParentPath } from '../topics/topicPaths';
 
-export const MAX_TOPIC_SUGGESTION_COUNT = 8;
+const MAX_TOPIC_SUGGESTION_COUNT = 8;
 
 /** Sorting a wider level would take longer than a frame. Its topics are found as substrings instead. */
 const MAX_LISTED_CHILD_COUNT = 1_000;

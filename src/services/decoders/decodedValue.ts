@@ -30,7 +30,7 @@ export function shortenFloat32(value: number): number {
   return value;
 }
 
-function formatNumber(value: number): string {
+function formatJsonNumber(value: number): string {
   if (!Number.isFinite(value)) {
     return `"${value}"`;
   }
@@ -57,7 +57,7 @@ function formatEntries(entries: DecodedMap['entries']): string {
 /** Returns compact JSON with exact integers. Bytes become `"0x…"`, and NaN and infinities strings. */
 export function formatAsJson(value: DecodedValue): string {
   if (typeof value === 'number') {
-    return formatNumber(value);
+    return formatJsonNumber(value);
   }
   if (typeof value === 'string') {
     return JSON.stringify(value);

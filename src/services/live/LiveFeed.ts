@@ -3,7 +3,7 @@ import { createTopicMatcher } from '../mqtt/topicFilter';
 import { MessageCursor } from '../topics/MessageCursor';
 import { isInBranch } from '../topics/topicPaths';
 
-export const MAX_FEED_MESSAGE_COUNT = 500;
+const MAX_FEED_MESSAGE_COUNT = 500;
 const BATCH_MESSAGE_COUNT = 256;
 
 /** The newest messages of a branch that match an MQTT filter. */

@@ -92,7 +92,7 @@ export function findTokenEnd(text: string, start: number): number {
 }
 
 /** Returns the line's value token, with an empty object or array as `{}` or `[]`. */
-export function getJsonLineValue(text: string, line: JsonLine): string {
+function getJsonLineValue(text: string, line: JsonLine): string {
   const value = text.slice(line.valueStart, line.valueEnd);
   return value[0] === '"' ? value : value.replace(/\s+/, '');
 }

@@ -20,9 +20,12 @@ export interface PublishReport {
   failure?: ConnectionFailure;
 }
 
+/** Returns what to publish to the topic of `message`. */
+export type GetContent = (message: MqttMessage) => { payload: Uint8Array; properties?: MessageProperties };
+
 interface PublishOptions {
   qos: Qos;
-  getContent: (message: MqttMessage) => { payload: Uint8Array; properties?: MessageProperties };
+  getContent: GetContent;
   signal: AbortSignal;
   onProgress: (doneCount: number) => void;
 }
@@ -37,7 +40,7 @@ export async function publishRetained(
 ): Promise<PublishReport> {
   const report: PublishReport = { sentMessages: [], refusals: [] };
 
-  async function publishOne(message: MqttMessage): Promise<void> {
+  async function publishMessage(message: MqttMessage): Promise<void> {
     const { payload, properties } = getContent(message);
     const failure = await client
       .publish(message.topic, payload, qos, true, properties)
@@ -56,7 +59,7 @@ export async function publishRetained(
     start += BATCH_MESSAGE_COUNT
   ) {
     const batch = messages.slice(start, start + BATCH_MESSAGE_COUNT);
-    await Promise.all([...batch.map(publishOne), waitForDelay(BATCH_INTERVAL_MS)]);
+    await Promise.all([...batch.map(publishMessage), waitForDelay(BATCH_INTERVAL_MS)]);
     onProgress(start + batch.length);
   }
   return report;

@@ -6,7 +6,7 @@ import { encodePayload } from '../publishing/encodePayload';
 export const MAX_TEMPLATE_PAYLOAD_BYTE_COUNT = 64 * 1024;
 
 /** All templates share one AsyncStorage row, and Android cannot read a row over about 2 MB. */
-export const MAX_TEMPLATES_BYTE_COUNT = 1536 * 1024;
+const MAX_TEMPLATES_BYTE_COUNT = 1536 * 1024;
 
 export class TemplateLimitError extends Error {
   constructor(

@@ -1,7 +1,7 @@
 /** Text layout takes time in proportion to the whole string, and a topic may have 65,535 bytes. */
 const MAX_LABEL_LENGTH = 200;
 
-export const EMPTY_SEGMENT_LABEL = '(empty)';
+const EMPTY_SEGMENT_LABEL = '(empty)';
 
 /** Returns a one-line label for a topic, with the whitespace at the edges of its levels made visible. */
 export function formatTopic(topic: string): string {

@@ -5,11 +5,11 @@ import type { SocketOptions } from '../../types/transport';
 export const MQTT_SUBPROTOCOL = 'mqtt';
 
 /** Everything but printable ASCII, and `#`, which must be escaped (RFC 6455, section 3). */
-const UNSAFE_CHARACTERS = /[^\x21\x22\x24-\x7e]+/g;
+const UNSAFE_CHARACTERS_PATTERN = /[^\x21\x22\x24-\x7e]+/g;
 
 /** Percent-encodes what could end the field. A query string and existing escapes stay as typed. */
 function escapeUnsafeCharacters(text: string): string {
-  return text.replace(UNSAFE_CHARACTERS, (characters) =>
+  return text.replace(UNSAFE_CHARACTERS_PATTERN, (characters) =>
     Buffer.from(characters).toString('hex').toUpperCase().replace(/../g, '%$&'),
   );
 }

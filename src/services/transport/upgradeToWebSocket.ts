@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 
 import type { ByteSocket, SocketOptions } from '../../types/transport';
+import { encodeBase64 } from '../bytes';
 import { forge } from '../certificates/forge';
 import { SocketError } from './SocketError';
 import { encodeUpgradeRequest, MQTT_SUBPROTOCOL } from './upgradeRequest';
@@ -103,7 +104,7 @@ export async function upgradeToWebSocket(
   options: SocketOptions,
   path: string,
 ): Promise<ByteSocket> {
-  const key = Buffer.from(crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT))).toString('base64');
+  const key = encodeBase64(crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT)));
   const { head, frameBytes } = await requestUpgrade(socket, encodeUpgradeRequest(options, path, key));
   validateResponseHead(head, key);
   return new WebSocketStream(socket, frameBytes);
