@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import net from 'node:net';
@@ -7,39 +6,15 @@ import tls from 'node:tls';
 
 import { createWebSocketStream, WebSocketServer } from 'ws';
 
-export const BROKER_HOST = '127.0.0.1';
+import { listenOnLoopback, type LoopbackServer } from '../testing/loopbackServer';
+
 const WEB_SOCKET_PATH = '/mqtt';
 
 type StreamHandler = (stream: Duplex) => void;
 
-export interface Listener {
-  readonly port: number;
-  dropConnections(): void;
-  close(): Promise<void>;
-}
-
-async function startListener(server: net.Server, port: number): Promise<Listener> {
-  const sockets = new Set<net.Socket>();
-  server.on('connection', (socket: net.Socket) => {
-    socket.setNoDelay(true);
-    sockets.add(socket);
-    socket.on('close', () => sockets.delete(socket));
-  });
-  await once(server.listen(port, BROKER_HOST), 'listening');
-
-  function dropConnections(): void {
-    sockets.forEach((socket) => socket.destroy());
-  }
-
-  return {
-    port: (server.address() as net.AddressInfo).port,
-    dropConnections,
-    close: () =>
-      new Promise((resolve) => {
-        server.close(() => resolve());
-        dropConnections();
-      }),
-  };
+function startListener(server: net.Server, port: number): Promise<LoopbackServer> {
+  server.on('connection', (socket) => socket.setNoDelay(true));
+  return listenOnLoopback(server, port);
 }
 
 /** With `tlsOptions`, the listener speaks TLS. */
@@ -47,7 +22,7 @@ export function startTcpListener(
   port: number,
   handleStream: StreamHandler,
   tlsOptions?: tls.TlsOptions,
-): Promise<Listener> {
+): Promise<LoopbackServer> {
   const server = tlsOptions ? tls.createServer(tlsOptions, handleStream) : net.createServer(handleStream);
   return startListener(server, port);
 }
@@ -57,7 +32,7 @@ export function startWebSocketListener(
   port: number,
   handleStream: StreamHandler,
   tlsOptions?: tls.TlsOptions,
-): Promise<Listener> {
+): Promise<LoopbackServer> {
   const requireUpgrade: http.RequestListener = (_request, response) => response.writeHead(426).end();
   const server = tlsOptions
     ? https.createServer(tlsOptions, requireUpgrade)

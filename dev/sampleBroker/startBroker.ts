@@ -5,7 +5,8 @@ import { Aedes, type AedesOptions, type AuthenticateError } from 'aedes';
 import { createTaskQueue } from '../../src/services/taskQueue';
 import type { Qos } from '../../src/types/mqtt';
 import { readServerCredentials } from '../certificates/brokers/brokerCertificates';
-import { BROKER_HOST, type Listener, startTcpListener, startWebSocketListener } from './listeners';
+import { LOOPBACK_HOST, type LoopbackServer } from '../testing/loopbackServer';
+import { startTcpListener, startWebSocketListener } from './listeners';
 
 /** CONNACK return code 4 (MQTT 3.1.1, section 3.2.2.3). */
 const BAD_CREDENTIALS_RETURN_CODE = 4;
@@ -84,7 +85,7 @@ export async function startBroker({
   tlsOptions = readServerCredentials(),
 }: BrokerOptions = {}): Promise<RunningBroker> {
   const aedes = await Aedes.createBroker(createAccessRules(logins));
-  const listeners: Listener[] = [];
+  const listeners: LoopbackServer[] = [];
   const clientMessages: ClientMessage[] = [];
   const messageListeners = new Set<(message: ClientMessage) => void>();
   const enqueuePublish = createTaskQueue();
@@ -101,7 +102,7 @@ export async function startBroker({
     await new Promise<void>((resolve) => aedes.close(resolve));
   }
 
-  async function addListener(pendingListener: Promise<Listener>): Promise<number> {
+  async function addListener(pendingListener: Promise<LoopbackServer>): Promise<number> {
     try {
       const listener = await pendingListener;
       listeners.push(listener);
@@ -113,7 +114,7 @@ export async function startBroker({
   }
 
   return {
-    host: BROKER_HOST,
+    host: LOOPBACK_HOST,
     ports: {
       tcp: await addListener(startTcpListener(ports.tcp ?? 0, aedes.handle)),
       tls: await addListener(startTcpListener(ports.tls ?? 0, aedes.handle, tlsOptions)),

@@ -4,19 +4,8 @@ import { createMqttClient } from '../../src/services/mqtt/createMqttClient';
 import type { AppDependencies, NetworkType, PickedFile, SharedFile } from '../../src/types/dependencies';
 import { adaptSqlJsDatabase } from '../storage/sqlJsDatabase';
 import { openNodeSocket } from '../transport/nodeSocket';
+import { createEmitter } from './createEmitter';
 import { createTestQuickActions } from './createTestQuickActions';
-
-function createEmitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    listeners,
-    subscribe(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    emit: (value: Value) => [...listeners].forEach((listener) => listener(value)),
-  };
-}
 
 async function readSharedFile({ name, mimeType, chunks }: SharedFile) {
   const allChunks = [];

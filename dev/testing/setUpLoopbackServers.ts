@@ -1,14 +1,10 @@
 import type net from 'node:net';
 
-import { listenOnLoopback, type LoopbackServer } from './loopbackServer';
+import { listenOnLoopback } from './loopbackServer';
+import { setUpCleanup } from './setUpCleanup';
 
 /** Returns a function that listens like `listenOnLoopback` and closes the server after the test. */
 export function setUpLoopbackServers(): (server: net.Server) => Promise<number> {
-  const servers: LoopbackServer[] = [];
-  afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
-  return async (server) => {
-    const loopbackServer = await listenOnLoopback(server);
-    servers.push(loopbackServer);
-    return loopbackServer.port;
-  };
+  const closeAfterTest = setUpCleanup();
+  return async (server) => closeAfterTest(await listenOnLoopback(server)).port;
 }

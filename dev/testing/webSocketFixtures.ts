@@ -31,12 +31,3 @@ export function createUpgradeResponse(
   const lines = Object.entries(headers).flatMap(([name, value]) => (value ? [`${name}: ${value}\r\n`] : []));
   return Buffer.from(`HTTP/1.1 101 Switching Protocols\r\n${lines.join('')}\r\n`);
 }
-
-/** Splits `bytes` into chunks whose lengths repeat `chunkLengths`. */
-export function splitBytes(bytes: Uint8Array, chunkLengths: number[]): Uint8Array[] {
-  const chunks: Uint8Array[] = [];
-  for (let offset = 0; offset < bytes.length; offset += chunks[chunks.length - 1].length) {
-    chunks.push(bytes.subarray(offset, offset + chunkLengths[chunks.length % chunkLengths.length]));
-  }
-  return chunks;
-}

@@ -4,6 +4,7 @@ import { type WebSocket, WebSocketServer } from 'ws';
 
 import { toSocketError } from '../../src/services/transport/SocketError';
 import type { ByteSocket, OpenSocket } from '../../src/types/transport';
+import { LOOPBACK_HOST } from '../testing/loopbackServer';
 import { openNodeSocket } from './nodeSocket';
 import {
   decodeProxyMessage,
@@ -13,7 +14,6 @@ import {
   type ProxyResponse,
 } from './proxyProtocol';
 
-const LOOPBACK_HOST = '127.0.0.1';
 const HTTP_FORBIDDEN = 403;
 
 export interface SocketProxyOptions {

@@ -5,10 +5,10 @@ import { gzipSync } from 'node:zlib';
 import { ENCODED_TOPICS } from '../../dev/sampleBroker/encodedTraffic';
 import { EXAMPLE_IMAGES } from '../../dev/testing/decoders/imageExamples';
 import { expect, readClipboard } from './support/fixtures';
+import { getPayloadContent } from './support/topicDetails';
 import { chooseMessageAction, receiveSharedFile, selectTab, test, touchChart } from './support/topicHistory';
 import { chooseBrokerAction, getTopicRow } from './support/topicTree';
 
-const getPayloadContent = (page) => page.getByRole('group', { name: 'Payload content' });
 const getChange = (page, name) => page.getByRole('group', { name, exact: true });
 const createSample = (topic) => ENCODED_TOPICS[topic].createPayload(0);
 

@@ -1,11 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { expect, readClipboard } from './support/fixtures';
-import { searchPayload, test } from './support/topicDetails';
-
-function getPayloadContent(page: Page) {
-  return page.getByRole('group', { name: 'Payload content' });
-}
+import { getPayloadContent, searchPayload, test } from './support/topicDetails';
 
 function createDeviceList(deviceCount: number) {
   return JSON.stringify(Array.from({ length: deviceCount }, (_, id) => ({ id, name: `device-${id}-end` })));

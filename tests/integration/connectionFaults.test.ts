@@ -4,10 +4,10 @@ import { setImmediate as waitForNextTask, setTimeout as waitForMs } from 'node:t
 import { generate } from 'mqtt-packet';
 
 import { startBroker } from '../../dev/sampleBroker/startBroker';
-import { setUpCleanup } from '../../dev/testing/mqtt/cleanup';
 import { setUpRealConnections } from '../../dev/testing/mqtt/connectionFixture';
 import { setUpTestClients } from '../../dev/testing/mqtt/createTestClient';
 import { startRawBroker, startRelay } from '../../dev/testing/mqtt/loopbackBrokers';
+import { setUpCleanup } from '../../dev/testing/setUpCleanup';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { TOPIC_LIMITS } from '../../src/services/topics/limits';
 

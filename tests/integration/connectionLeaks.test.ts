@@ -6,7 +6,7 @@ import { createSeededRandom } from '../../bench/support/random';
 import { startBroker } from '../../dev/sampleBroker/startBroker';
 import { createTestApp } from '../../dev/testing/createTestApp';
 import { findFreePorts, listenOnLoopback } from '../../dev/testing/loopbackServer';
-import { setUpCleanup } from '../../dev/testing/mqtt/cleanup';
+import { setUpCleanup } from '../../dev/testing/setUpCleanup';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { deleteBroker } from '../../src/stores/createAppStores';
 

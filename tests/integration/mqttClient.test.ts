@@ -1,7 +1,7 @@
 import { startBroker } from '../../dev/sampleBroker/startBroker';
-import { setUpCleanup } from '../../dev/testing/mqtt/cleanup';
 import { setUpRealConnections } from '../../dev/testing/mqtt/connectionFixture';
 import { setUpTestClients } from '../../dev/testing/mqtt/createTestClient';
+import { setUpCleanup } from '../../dev/testing/setUpCleanup';
 import { waitUntil } from '../../dev/testing/waitUntil';
 
 const connectTestClient = setUpTestClients();

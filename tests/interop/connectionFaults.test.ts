@@ -1,9 +1,9 @@
 import { setTimeout as waitForMs } from 'node:timers/promises';
 
-import { setUpCleanup } from '../../dev/testing/mqtt/cleanup';
 import { setUpRealConnections } from '../../dev/testing/mqtt/connectionFixture';
 import { setUpTestClients } from '../../dev/testing/mqtt/createTestClient';
 import { startRelay } from '../../dev/testing/mqtt/loopbackBrokers';
+import { setUpCleanup } from '../../dev/testing/setUpCleanup';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import type { MqttClient, Qos } from '../../src/types/mqtt';
 import { startMosquitto } from './support/mosquitto';

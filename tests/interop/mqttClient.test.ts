@@ -1,5 +1,5 @@
-import { setUpCleanup } from '../../dev/testing/mqtt/cleanup';
 import { setUpTestClients, type TestSettings } from '../../dev/testing/mqtt/createTestClient';
+import { setUpCleanup } from '../../dev/testing/setUpCleanup';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { type Mosquitto, startMosquitto } from './support/mosquitto';
 import { runMosquittoPub, startMosquittoSub } from './support/mosquittoClients';

@@ -1,7 +1,7 @@
 import { generate, type Packet } from 'mqtt-packet';
 
 import { runOnHermes } from '../../bench/hermes/runOnHermes';
-import { splitStream } from '../../dev/testing/mqtt/packetArbitraries';
+import { splitBytes } from '../../dev/testing/byteStreams';
 import type runSession from './hermesEntries/mqttClient';
 import type { SessionInput } from './hermesEntries/mqttClient';
 
@@ -17,7 +17,7 @@ function encodePackets(...packets: object[]) {
 }
 
 function toHexChunks(stream: Buffer, chunkSize: number) {
-  return splitStream(stream, [chunkSize]).map((chunk) => Buffer.from(chunk).toString('hex'));
+  return splitBytes(stream, [chunkSize]).map((chunk) => Buffer.from(chunk).toString('hex'));
 }
 
 const STREAM = encodePackets(

@@ -3,8 +3,8 @@ import { DISCONNECTED_STATE } from '../../../src/types/connection';
 import type { AppDependencies } from '../../../src/types/dependencies';
 import { FakeBroker } from '../../fakeMqttClient';
 import { createTestApp } from '../createTestApp';
+import { setUpCleanup } from '../setUpCleanup';
 import { waitUntil } from '../waitUntil';
-import { setUpCleanup } from './cleanup';
 
 /** Returns the app's stores with one saved broker, and accessors for it that stay valid after a restart. */
 export async function createConnectionFixture(

@@ -6,7 +6,7 @@ import type { ConnectionFailure, MqttMessage } from '../../../src/types/mqtt';
 import type { OpenSocket } from '../../../src/types/transport';
 import { openNodeSocket } from '../../transport/nodeSocket';
 import { createBrokerSettings } from '../createBrokerSettings';
-import { setUpCleanup } from './cleanup';
+import { setUpCleanup } from '../setUpCleanup';
 
 export type TestSettings = Partial<BrokerSettings> & { password?: string };
 

@@ -55,12 +55,3 @@ export const chunkSizesArbitrary = fc.array(
     minLength: 1,
   },
 );
-
-/** Cuts `stream` into chunks, repeating `chunkSizes` as needed. */
-export function splitStream(stream: Uint8Array, chunkSizes: number[]): Uint8Array[] {
-  const chunks = [];
-  for (let offset = 0; offset < stream.length; offset += chunks.at(-1)!.length) {
-    chunks.push(stream.subarray(offset, offset + chunkSizes[chunks.length % chunkSizes.length]));
-  }
-  return chunks;
-}

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { generate, type Packet } from 'mqtt-packet';
 
+import { splitBytes } from '../../../dev/testing/byteStreams';
 import {
   chunkSizesArbitrary,
   corruptedStreamArbitrary,
   publishPacketArbitrary,
-  splitStream,
 } from '../../../dev/testing/mqtt/packetArbitraries';
 import { MAX_INCOMING_PACKET_BYTE_COUNT, PacketSplitter, type RawPacket } from './PacketSplitter';
 
@@ -31,7 +31,7 @@ test('returns the packets that mqtt-packet encoded, at any chunk boundaries', ()
   const property = fc.property(fc.array(packetArbitrary), chunkSizesArbitrary, (packets, chunkSizes) => {
     const encodedPackets = packets.map((packet) => generate(packet, { protocolVersion: 5 }));
 
-    const rawPackets = splitPackets(splitStream(Buffer.concat(encodedPackets), chunkSizes));
+    const rawPackets = splitPackets(splitBytes(Buffer.concat(encodedPackets), chunkSizes));
 
     expect(rawPackets.map(toHex)).toEqual(encodedPackets.map((bytes) => bytes.toString('hex')));
   });
@@ -50,7 +50,7 @@ test('gives arbitrary bytes the same packets or typed error at any chunk boundar
   }
   const streamArbitrary = fc.oneof(fc.uint8Array({ maxLength: 400, size: 'max' }), corruptedStreamArbitrary);
   const property = fc.property(streamArbitrary, chunkSizesArbitrary, (stream, chunkSizes) => {
-    expect(getOutcome(splitStream(stream, chunkSizes))).toEqual(getOutcome([stream]));
+    expect(getOutcome(splitBytes(stream, chunkSizes))).toEqual(getOutcome([stream]));
   });
 
   fc.assert(property, { seed: 2, numRuns: 1_000 });
@@ -61,13 +61,13 @@ test('refuses a Remaining Length of five bytes', () => {
 });
 
 test('keeps a packet of exactly 16 MiB whole', () => {
-  const [packet] = splitPackets(splitStream(createPublish(MAX_INCOMING_PACKET_BYTE_COUNT), [65_536]));
+  const [packet] = splitPackets(splitBytes(createPublish(MAX_INCOMING_PACKET_BYTE_COUNT), [65_536]));
 
   expect([packet.end - packet.start, packet.skippedByteCount]).toEqual([MAX_INCOMING_PACKET_BYTE_COUNT, 0]);
 });
 
 test('buffers only the head of a packet over 16 MiB', () => {
-  const [packet] = splitPackets(splitStream(createPublish(MAX_INCOMING_PACKET_BYTE_COUNT + 1), [65_536]));
+  const [packet] = splitPackets(splitBytes(createPublish(MAX_INCOMING_PACKET_BYTE_COUNT + 1), [65_536]));
 
   expect(packet.bytes.length).toBe(128 * 1024);
   expect(packet.end + packet.skippedByteCount).toBe(MAX_INCOMING_PACKET_BYTE_COUNT + 1);
@@ -76,5 +76,5 @@ test('buffers only the head of a packet over 16 MiB', () => {
 test('resumes at the packet after a skipped one', () => {
   const stream = Buffer.concat([createPublish(MAX_INCOMING_PACKET_BYTE_COUNT + 1), Buffer.of(0xd0, 0)]);
 
-  expect(toHex(splitPackets(splitStream(stream, [100_000]))[1])).toBe('d000');
+  expect(toHex(splitPackets(splitBytes(stream, [100_000]))[1])).toBe('d000');
 });

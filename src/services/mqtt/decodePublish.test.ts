@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { generate, type IPublishPacket } from 'mqtt-packet';
 
+import { splitBytes } from '../../../dev/testing/byteStreams';
 import {
   chunkSizesArbitrary,
   corruptedStreamArbitrary,
   publishPacketArbitrary,
-  splitStream,
 } from '../../../dev/testing/mqtt/packetArbitraries';
 import type { MqttMessage, OutgoingMessage } from '../../types/mqtt';
 import { decodePublish, readPublishPacketId } from './decodePublish';
@@ -61,7 +61,7 @@ test.each([4, 5])('decodes what mqtt-packet encodes for protocol version %i', (p
     (packets, chunkSizes) => {
       const stream = Buffer.concat(packets.map((packet) => generate(packet, { protocolVersion })));
 
-      const messages = decodeChunks(splitStream(stream, chunkSizes), protocolVersion === 5);
+      const messages = decodeChunks(splitBytes(stream, chunkSizes), protocolVersion === 5);
 
       expect(messages.map(toComparable)).toEqual(
         packets.map((packet) => ({
@@ -144,7 +144,7 @@ test('gives an oversized message its topic, size and properties, and no payload'
   const size = 17 * 1024 * 1024;
   const packet = encodeMessage({ payload: new Uint8Array(size), properties: { contentType: 'image/png' } });
 
-  const [message] = decodeChunks(splitStream(packet, [65_536]));
+  const [message] = decodeChunks(splitBytes(packet, [65_536]));
 
   expect(message).toMatchObject({ topic: 't', size, properties: { contentType: 'image/png' } });
   expect(message.payload).toHaveLength(0);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { createServerFrame, splitBytes } from '../../../dev/testing/webSocketFixtures';
+import { splitBytes } from '../../../dev/testing/byteStreams';
+import { createServerFrame } from '../../../dev/testing/webSocketFixtures';
 import { WebSocketDecoder } from './WebSocketDecoder';
 
 const FUZZ_OPTIONS = { seed: 6455, numRuns: 2000 };

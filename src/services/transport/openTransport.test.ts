@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { createTlsOptions, readCertificate } from '../../../dev/certificates/brokers/brokerCertificates';
-import { readBytes } from '../../../dev/testing/byteStreams';
-import { createServerFrame, createUpgradeResponse, splitBytes } from '../../../dev/testing/webSocketFixtures';
+import { readBytes, splitBytes } from '../../../dev/testing/byteStreams';
+import { createServerFrame, createUpgradeResponse } from '../../../dev/testing/webSocketFixtures';
 import { openTransport } from './openTransport';
 
 const OPTIONS = { host: 'localhost', port: 8083, timeoutMs: 10_000, webSocketPath: '/mqtt?token=secret' };

@@ -24,6 +24,10 @@ export function getDetailsPath(brokerId: string, topic: string, query?: string) 
   return `/brokers/${brokerId}/message?topic=${encodeTextParam(topic)}${queryParam}`;
 }
 
+export function getPayloadContent(page: Page) {
+  return page.getByRole('group', { name: 'Payload content' });
+}
+
 export async function searchPayload(page: Page, text: string) {
   await page.getByRole('button', { name: 'Search payload' }).click();
   await page.getByRole('textbox', { name: 'Find in payload' }).fill(text);

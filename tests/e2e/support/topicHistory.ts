@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { chooseMenuItem } from './chooseMenuItem';
 import { test as appTest } from './fixtures';
 import { getDetailsPath } from './topicDetails';
 
@@ -23,9 +24,8 @@ export function selectTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
-export async function chooseMessageAction(page: Page, label: string) {
-  await page.getByRole('button', { name: 'Message menu' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: label }).click();
+export function chooseMessageAction(page: Page, label: string) {
+  return chooseMenuItem(page, 'Message menu', label);
 }
 
 /** Returns the file that `share` hands to the share sheet, which the preview downloads. */

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { chooseMenuItem } from './chooseMenuItem';
+
 const SAVE_DELAY_MS = 3_000;
 
 /** Returns the rows of the topmost tree screen. */
@@ -16,9 +18,8 @@ export function getCrumbs(page: Page) {
   return page.getByRole('navigation', { name: 'Topic levels' }).getByRole('button');
 }
 
-export async function chooseBrokerAction(page: Page, label: string) {
-  await page.getByRole('button', { name: 'Broker actions' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: label }).click();
+export function chooseBrokerAction(page: Page, label: string) {
+  return chooseMenuItem(page, 'Broker actions', label);
 }
 
 /** A reload is a kill without a visit to the background, so only the topics of a saved batch survive it. */

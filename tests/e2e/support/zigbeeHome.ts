@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { ZigbeeHome, type ZigbeeHomeOptions } from '../../../dev/sampleBroker/zigbee/ZigbeeHome';
+import { chooseMenuItem } from './chooseMenuItem';
 import { test as baseTest } from './fixtures';
 
 export const test = baseTest.extend<{
@@ -33,7 +34,6 @@ export async function openDevice(page: Page, name: string) {
   await page.getByRole('heading', { name }).waitFor();
 }
 
-export async function chooseDeviceAction(page: Page, label: string) {
-  await page.getByRole('button', { name: 'Device actions' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: label }).click();
+export function chooseDeviceAction(page: Page, label: string) {
+  return chooseMenuItem(page, 'Device actions', label);
 }
