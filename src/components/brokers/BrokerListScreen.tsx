@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../app/useAppStore';
 import { getBrokerEditorHref, getSearchHref } from '../navigation/routes';
+import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { useOpenSidebar } from '../navigation/useOpenSidebar';
 import { MAX_CHROME_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { useImportBrokers } from '../transfer/useImportBrokers';
 import { AppText } from '../ui/AppText';
+import { BannerList } from '../ui/BannerList';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -40,20 +42,36 @@ function Welcome(): ReactNode {
 export function BrokerListScreen(): ReactNode {
   const hasBrokers = useAppStore('brokerStore', (state) => state.brokers.length > 0);
   const openSidebar = useOpenSidebar();
+  const isLowWindow = useIsLowWindow();
 
   return (
     <Screen>
       <HeaderBar>
         {openSidebar && <IconButton icon="menu" label="Open sidebar" onPress={openSidebar} />}
-        <View style={styles.spacer} />
+        <View style={styles.spacer}>
+          {isLowWindow && (
+            <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              Brokers
+            </AppText>
+          )}
+        </View>
         <IconButton icon="ribbon-outline" label="Certificates" onPress={() => router.push('/certificates')} />
         <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
       </HeaderBar>
       <View style={styles.heading}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          Brokers
-        </AppText>
-        <NoticeBanners />
+        {!isLowWindow && (
+          <AppText
+            role="heading"
+            variant="title"
+            style={styles.title}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            Brokers
+          </AppText>
+        )}
+        <BannerList>
+          <NoticeBanners />
+        </BannerList>
       </View>
       {hasBrokers ? (
         <>
@@ -72,12 +90,6 @@ export function BrokerListScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   spacer: { flex: 1 },
-  heading: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
-  },
+  heading: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  title: { paddingHorizontal: SPACING.lg },
 });

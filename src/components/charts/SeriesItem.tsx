@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ROW_MIN_HEIGHT, ROW_PADDING } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { LineChart } from './LineChart';
 import { Sparkline } from './Sparkline';
 
@@ -84,12 +85,13 @@ export function ExpandedSeries({ series, onToggle }: SeriesItemProps): ReactNode
 
 export function CollapsedSeries({ series, onToggle }: SeriesItemProps): ReactNode {
   const { points, isSwitch } = series;
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable aria-expanded={false} feedback="highlight" onPress={onToggle} style={styles.row}>
       <AppText variant="mono" color="jsonKey" numberOfLines={2} style={styles.stretched}>
         {formatJsonPath(series.path)}
       </AppText>
-      <Sparkline points={points} isStepped={isSwitch} includesZero={isSwitch} />
+      {!hasLargeText && <Sparkline points={points} isStepped={isSwitch} includesZero={isSwitch} />}
       <AppText variant="bodyStrong" isTabular numberOfLines={1} style={styles.rowValue}>
         {formatSeriesPoint(series, points[points.length - 1])}
       </AppText>

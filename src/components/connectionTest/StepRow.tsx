@@ -9,6 +9,8 @@ import { type ColorName, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { ROW_PADDING } from '../ui/Row';
+import { useHasLargeText } from '../ui/useHasLargeText';
+import { useLiveAnnouncement } from '../ui/useLiveAnnouncement';
 import { describeStep } from './describeStep';
 
 const ICON_SIZE = 22;
@@ -34,10 +36,15 @@ const INSECURE_APPEARANCE: StatusAppearance = { label: 'Insecure', icon: 'lock-o
 
 export function StepRow({ step, report }: { step: TestStep; report: TestReport }): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { kind, status, durationMs } = step;
   const { title, cause, detail } = describeStep(step, report);
   const isInsecure = kind === 'certificate' && status === 'passed' && isUnverified(report.settings);
   const { label, icon, color } = isInsecure ? INSECURE_APPEARANCE : APPEARANCES[status];
+  const duration = durationMs !== undefined && kind !== 'network' && (
+    <AppText variant="secondary" isTabular>{`${formatNumber(durationMs)} ms`}</AppText>
+  );
+  useLiveAnnouncement(cause);
 
   return (
     <View style={styles.row}>
@@ -58,10 +65,9 @@ export function StepRow({ step, report }: { step: TestStep; report: TestReport }
           </AppText>
         )}
         {detail !== undefined && <AppText variant="secondary">{detail}</AppText>}
+        {hasLargeText && duration}
       </View>
-      {durationMs !== undefined && kind !== 'network' && (
-        <AppText variant="secondary" isTabular>{`${formatNumber(durationMs)} ms`}</AppText>
-      )}
+      {!hasLargeText && duration}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../services/formatting';
@@ -13,6 +13,7 @@ import { CardSegment } from '../ui/CardSegment';
 import { IconButton } from '../ui/IconButton';
 import { SectionTitle } from '../ui/Section';
 import { TextField } from '../ui/TextField';
+import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible';
 import { BridgeCard } from './BridgeCard';
 import { createDeviceListItems, type DeviceListItem } from './deviceListItems';
 import { DeviceRow } from './DeviceRow';
@@ -28,13 +29,22 @@ interface DeviceListProps {
 
 /** Each row follows its own device, so the list renders again only when its membership changes. */
 export function DeviceList({ bridge, devices, skippedCount }: DeviceListProps): ReactNode {
+  const listRef = useRef<FlashListRef<DeviceListItem>>(null);
   const [filter, setFilter] = useState('');
+  const [isFilterFocused, setIsFilterFocused] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Without the bridge's card the field is at the top, where the keyboard cannot cover it or its results.
+  const isFiltering = filter !== '' || (isFilterFocused && isKeyboardVisible);
   const [areProblemsExpanded, setAreProblemsExpanded] = useState(false);
   const problemDevices = useSelectedDevices(bridge.brokerId, devices, listDevicesWithProblems);
   const items = useMemo(
     () => createDeviceListItems({ devices, problemDevices, filter, areProblemsExpanded }),
     [devices, problemDevices, filter, areProblemsExpanded],
   );
+
+  useEffect(() => {
+    if (isFiltering) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isFiltering]);
 
   function renderItem({ item }: { item: DeviceListItem }): ReactElement {
     if (item.type === 'title') {
@@ -64,17 +74,18 @@ export function DeviceList({ bridge, devices, skippedCount }: DeviceListProps): 
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      maintainVisibleContentPosition={{ disabled: filter !== '' }}
+      maintainVisibleContentPosition={{ disabled: isFiltering }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={[styles.column, styles.header]}>
-          {filter === '' && <BridgeCard bridge={bridge} devices={devices} />}
+          {!isFiltering && <BridgeCard bridge={bridge} devices={devices} />}
           {skippedCount > 0 && (
             <Banner tone="warning">{`${formatCount(skippedCount, 'entry', 'entries')} of the device list could not be read.`}</Banner>
           )}
@@ -86,6 +97,8 @@ export function DeviceList({ bridge, devices, skippedCount }: DeviceListProps): 
               returnKeyType="done"
               value={filter}
               onChangeText={setFilter}
+              onFocus={() => setIsFilterFocused(true)}
+              onBlur={() => setIsFilterFocused(false)}
               accessory={
                 filter === '' ? undefined : (
                   <IconButton

@@ -8,6 +8,7 @@ import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ROW_PADDING } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { DeviceIcon } from './DeviceIcon';
 
 const ICON_SIZE = 40;
@@ -36,6 +37,7 @@ export function DeviceRowLayout({
   below,
 }: DeviceRowLayoutProps): ReactNode {
   const { name, ieeeAddress } = snapshot.device;
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View style={styles.line}>
@@ -45,7 +47,7 @@ export function DeviceRowLayout({
         >
           <DeviceIcon snapshot={snapshot} size={ICON_SIZE} />
           <View style={styles.content}>
-            <View style={styles.labels}>
+            <View style={[styles.labels, hasLargeText && styles.wideLabels]}>
               <AppText variant="bodyStrong" numberOfLines={2}>
                 {name}
               </AppText>
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  wideLabels: { flexBasis: '100%' },
   below: {
     paddingLeft: ROW_PADDING + ICON_SIZE + SPACING.md,
     paddingRight: ROW_PADDING,

@@ -1,16 +1,17 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { buildChart } from '../../services/charts/chartSeries';
 import { getMember } from '../../services/zigbee2mqtt/jsonPayload';
 import type { Control, DeviceSnapshot } from '../../types/zigbee2mqtt';
 import { Sparkline } from '../charts/Sparkline';
-import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { useReaderSelection } from '../topics/useTopicReader';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ROW_PADDING } from '../ui/Row';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { getControlLabel } from './deviceText';
 import { formatValue } from './formatValue';
 
@@ -30,7 +31,7 @@ interface ReadingTilesProps {
 
 export function ReadingTiles({ brokerId, snapshot, controls }: ReadingTilesProps): ReactNode {
   const { device, report, isStale } = snapshot;
-  const hasLargeText = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const history = useReaderSelection(
     brokerId,
     useShallow((reader) => reader.getHistory(device.topic)),

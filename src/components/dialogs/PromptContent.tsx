@@ -3,6 +3,7 @@ import type { KeyboardTypeOptions } from 'react-native';
 
 import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { TextField } from '../ui/TextField';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { ConfirmContent } from './ConfirmContent';
 
 export interface PromptOptions {
@@ -31,8 +32,10 @@ export function PromptContent({
   const [value, setValue] = useState(initialValue);
   const [error, setError] = useState<string>();
   const [isChecking, setIsChecking] = useState(false);
-  // Above the field, the message would fill what the keyboard leaves of a low window.
-  const isMessageBelowField = useIsLowWindow();
+  const isLowWindow = useIsLowWindow();
+  const hasLargeText = useHasLargeText();
+  // Above the field, the message would fill all the space that the keyboard leaves.
+  const isMessageBelowField = isLowWindow || hasLargeText;
 
   async function submitValue(): Promise<void> {
     if (isChecking) {

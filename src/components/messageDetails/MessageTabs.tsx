@@ -9,10 +9,12 @@ import type { Message } from '../../types/topics';
 import { ChangesTab } from '../changes/ChangesTab';
 import { ChartTab } from '../charts/ChartTab';
 import type { MessageTab } from '../navigation/routes';
+import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { selectDecoderId, type ViewOptions } from '../payloads/payloadViews';
 import type { SearchInput } from '../payloads/usePayloadSearch';
 import { SPACING } from '../theme/tokens';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible';
 import { HistoryTab } from './HistoryTab';
 import { PayloadTab } from './PayloadTab';
 import type { MessageSelection } from './useMessageSelection';
@@ -62,6 +64,10 @@ export function MessageTabs({
   const isTabAvailable = { payload: true, changes: history.length > 1, chart: hasChart, history: true };
   const tabs = (Object.keys(TAB_LABELS) as MessageTab[]).filter((candidate) => isTabAvailable[candidate]);
   const tab = tabs.find((candidate) => candidate === chosenTab) ?? 'payload';
+  const isLowWindow = useIsLowWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // With the keyboard open, a low window has room for the search bar or for the tabs.
+  const hasTabBar = !(isLowWindow && isKeyboardVisible);
 
   function openMessage(historyMessage: Message): void {
     selectMessage(historyMessage);
@@ -70,15 +76,17 @@ export function MessageTabs({
 
   return (
     <>
-      <View style={styles.tabBar}>
-        <SegmentedControl
-          kind="tabs"
-          label="Message views"
-          options={tabs.map((value) => ({ value, label: TAB_LABELS[value] }))}
-          value={tab}
-          onChange={setChosenTab}
-        />
-      </View>
+      {hasTabBar && (
+        <View style={styles.tabBar}>
+          <SegmentedControl
+            kind="tabs"
+            label="Message views"
+            options={tabs.map((value) => ({ value, label: TAB_LABELS[value] }))}
+            value={tab}
+            onChange={setChosenTab}
+          />
+        </View>
+      )}
       {tab === 'payload' && (
         <View style={styles.payload}>
           <PayloadTab

@@ -1,20 +1,22 @@
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { deleteHex, type EditedText, insertHex } from '../../services/publishing/hexEditing';
 import { useReportFailure } from '../dialogs/useToast';
+import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { FONT_FAMILIES, MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { playHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
+import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible';
 import type { PayloadEditor } from './usePayloadEditor';
 
-/** iOS reports a suppressed keyboard, and a hardware keyboard's toolbar, as a visible but low one. */
-const MIN_KEYBOARD_HEIGHT = 100;
+/** The last row ends with the paste and delete keys. */
+const REGULAR_LAYOUT = { upperRows: ['123ABC', '456DEF'], lastRow: '7890' };
+const LOW_WINDOW_LAYOUT = { upperRows: ['1234567890'], lastRow: 'ABCDEF' };
 
 /** In a lower window the keypad can cover the editor. */
 const MIN_UNCOVERED_WINDOW_HEIGHT = 760;
@@ -45,9 +47,8 @@ function CursorEcho({ text, offset }: { text: string; offset: number }): ReactNo
 export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
   const styles = useStyles();
   const reportFailure = useReportFailure();
-  const isKeyboardVisible = useKeyboardState(
-    (state) => state.isVisible && state.height > MIN_KEYBOARD_HEIGHT,
-  );
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { upperRows, lastRow } = useIsLowWindow() ? LOW_WINDOW_LAYOUT : REGULAR_LAYOUT;
   const hasEcho = useWindowDimensions().height < MIN_UNCOVERED_WINDOW_HEIGHT;
   const { text, selection } = editor;
 
@@ -85,10 +86,13 @@ export function HexKeypad({ editor }: { editor: PayloadEditor }): ReactNode {
       {!isKeyboardVisible && (
         <View role="toolbar" aria-label="Hex keypad" style={styles.rows}>
           {hasEcho && <CursorEcho text={text} offset={selection.end} />}
-          <View style={styles.row}>{renderDigits('123ABC')}</View>
-          <View style={styles.row}>{renderDigits('456DEF')}</View>
+          {upperRows.map((digits) => (
+            <View key={digits} style={styles.row}>
+              {renderDigits(digits)}
+            </View>
+          ))}
           <View style={styles.row}>
-            {renderDigits('7890')}
+            {renderDigits(lastRow)}
             <IconButton
               icon="clipboard-outline"
               label="Paste"

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { TopicCompleter, type TopicSuggestion } from '../../services/completion/TopicCompleter';
 import { formatTopic } from '../../services/topics/formatTopic';
@@ -14,6 +14,9 @@ import { useCompletionReader } from './useCompletionReader';
 
 /** A larger tree is indexed once per opening of the list, not again for each new topic. */
 const MAX_REINDEXED_TOPIC_COUNT = 2_000;
+
+/** Android shortens the start of a text only on a single line, and the end tells suggestions apart. */
+const TOPIC_LINE_COUNT = Platform.OS === 'android' ? 1 : 2;
 
 const KIND_ICONS: Record<TopicSuggestion['kind'], IconName> = {
   branch: 'git-branch-outline',
@@ -53,7 +56,7 @@ export function TopicSuggestions({ brokerId, query, onSelect }: TopicSuggestions
           style={styles.row}
         >
           <Icon name={KIND_ICONS[kind]} size={16} color={kind === 'command' ? 'accent' : 'textSecondary'} />
-          <AppText variant="mono" numberOfLines={2} ellipsizeMode="head" style={styles.topic}>
+          <AppText variant="mono" numberOfLines={TOPIC_LINE_COUNT} ellipsizeMode="head" style={styles.topic}>
             {formatTopic(text)}
           </AppText>
         </Touchable>

@@ -24,7 +24,7 @@ export function TemplateSummary({ template, lineCount, children }: TemplateSumma
   return (
     <View style={styles.summary}>
       <View>
-        <AppText variant="mono" numberOfLines={lineCount} ellipsizeMode="head">
+        <AppText variant="mono" numberOfLines={lineCount} ellipsizeMode={lineCount === 1 ? 'head' : 'tail'}>
           {formatTopic(template.topic)}
         </AppText>
         <DraftPreview draft={template} lineCount={lineCount} />

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatCount } from '../../services/formatting';
 import { formatTopic } from '../../services/topics/formatTopic';
@@ -9,13 +8,10 @@ import { useAppStore } from '../app/useAppStore';
 import { CLIENT_ID_CONFLICT_HINT, describeFailure } from '../connection/describeFailure';
 import { useConnectionState } from '../connection/useConnectionState';
 import { getBrokerEditorHref, getConnectionTestHref } from '../navigation/routes';
-import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
+import { BannerList } from '../ui/BannerList';
 import { useSubscriptionsSheet } from './useSubscriptionsSheet';
-
-/** Past this share of the window's height the banners scroll, so that they never hide the content. */
-const MAX_HEIGHT_FRACTION = 0.3;
 
 function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
   const { status, lastError } = useConnectionState(broker.id);
@@ -89,15 +85,10 @@ interface BrokerBannersProps {
 }
 
 export function BrokerBanners({ broker, showsConnection }: BrokerBannersProps): ReactNode {
-  const { height } = useWindowDimensions();
   const { isClientIdConflictSuspected } = useConnectionState(broker.id);
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={[styles.scrollView, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
-      contentContainerStyle={styles.banners}
-    >
+    <BannerList>
       {showsConnection && <ConnectionBanner broker={broker} />}
       {isClientIdConflictSuspected && (
         <Banner
@@ -109,11 +100,6 @@ export function BrokerBanners({ broker, showsConnection }: BrokerBannersProps): 
       )}
       <RejectionBanner brokerId={broker.id} />
       <DroppedTopicsBanner brokerId={broker.id} />
-    </ScrollView>
+    </BannerList>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  banners: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-});

@@ -17,7 +17,14 @@ import { useTreePaneWidth } from './useTreePaneWidth';
 /** Below this width, in points at the default text size, the message rate stands for "Connected". */
 const MIN_FULL_SUBTITLE_WIDTH = 380;
 
-export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPath }): ReactNode {
+interface BrokerHeaderProps {
+  broker: Broker;
+  path: BranchPath;
+  /** More `IconButton`s. */
+  children?: ReactNode;
+}
+
+export function BrokerHeader({ broker, path, children }: BrokerHeaderProps): ReactNode {
   const paneWidth = useTreePaneWidth();
   const connection = useConnectionState(broker.id);
   const isConnected = connection.status === 'connected';
@@ -38,6 +45,7 @@ export function BrokerHeader({ broker, path }: { broker: Broker; path: BranchPat
   return (
     <ScreenHeader title={broker.name} subtitle={getSubtitle()} subtitleTone={isPaused ? 'warning' : tone}>
       <UnverifiedLock broker={broker} />
+      {children}
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? 'Resume updates' : 'Pause updates'}

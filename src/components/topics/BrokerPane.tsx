@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Broker } from '../../types/broker';
 import type { BranchPath } from '../../types/topics';
@@ -8,10 +9,12 @@ import { DevicesTab } from '../devices/DevicesTab';
 import { useHasZigbeeBridge } from '../devices/useHasZigbeeBridge';
 import { LiveTab } from '../live/LiveTab';
 import { type BrokerTab, getPublishHref, getSearchHref } from '../navigation/routes';
+import { useIsLowWindow } from '../navigation/useIsLowWindow';
 import { StatsTab } from '../stats/StatsTab';
 import { SPACING } from '../theme/tokens';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { SearchButton } from '../ui/SearchButton';
 import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
 import { BrokerBanners } from './BrokerBanners';
@@ -36,14 +39,32 @@ interface BrokerPaneProps {
 
 export function BrokerPane({ broker, path, tab, selectedTopic }: BrokerPaneProps): ReactNode {
   const { openBranch, openAncestor, openMessage } = useTreeNavigation(broker.id);
+  const isLowWindow = useIsLowWindow();
+  const insets = useSafeAreaInsets();
   const hasTopics = useHasTopics(broker.id);
   const hasZigbeeBridge = useHasZigbeeBridge(broker.id);
   const tabs = TABS.filter(({ value }) => value !== 'devices' || hasZigbeeBridge);
   const activeTab = tabs.find(({ value }) => value === tab)?.value ?? 'topics';
 
+  function openSearch(): void {
+    router.push(getSearchHref(broker.id));
+  }
+
+  function openPublish(): void {
+    router.push(getPublishHref({ brokerId: broker.id, topic: path === null ? undefined : `${path}/` }));
+  }
+
+  // In a low window the bottom bar would take a third of the list, so its actions move to the header.
   return (
-    <View style={styles.pane}>
-      <BrokerHeader broker={broker} path={path} />
+    <View style={[styles.pane, isLowWindow && { paddingBottom: insets.bottom }]}>
+      <BrokerHeader broker={broker} path={path}>
+        {isLowWindow && (
+          <>
+            <IconButton icon="search" label="Search topics and payloads" onPress={openSearch} />
+            <IconButton icon="paper-plane-outline" label="Publish" onPress={openPublish} />
+          </>
+        )}
+      </BrokerHeader>
       <View style={styles.tabs}>
         <SegmentedControl
           kind="tabs"
@@ -69,19 +90,12 @@ export function BrokerPane({ broker, path, tab, selectedTopic }: BrokerPaneProps
         {activeTab === 'devices' && <DevicesTab brokerId={broker.id} />}
         {activeTab === 'stats' && <StatsTab brokerId={broker.id} onOpenMessage={openMessage} />}
       </View>
-      <BottomBar>
-        <SearchButton onPress={() => router.push(getSearchHref(broker.id))} />
-        <Button
-          isIconOnly
-          icon="paper-plane"
-          label="Publish"
-          onPress={() =>
-            router.push(
-              getPublishHref({ brokerId: broker.id, topic: path === null ? undefined : `${path}/` }),
-            )
-          }
-        />
-      </BottomBar>
+      {!isLowWindow && (
+        <BottomBar>
+          <SearchButton onPress={openSearch} />
+          <Button isIconOnly icon="paper-plane" label="Publish" onPress={openPublish} />
+        </BottomBar>
+      )}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BranchPath } from '../../types/topics';
 import { useBroker } from '../app/useBroker';
@@ -24,6 +26,7 @@ interface BrokerScreenProps {
 
 export function BrokerScreen({ brokerId, path, tab, topic, messageId }: BrokerScreenProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const broker = useBroker(brokerId);
   const hasDetailsPane = useHasDetailsPane();
   const { closeMessage } = useTreeNavigation(brokerId);
@@ -40,7 +43,12 @@ export function BrokerScreen({ brokerId, path, tab, topic, messageId }: BrokerSc
           selectedTopic={hasDetailsPane ? topic : undefined}
         />
         {hasDetailsPane && (
-          <View style={styles.detailsPane}>
+          // The pane starts below the top inset, and its bar already pads the bottom inset.
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={insets.top - insets.bottom}
+            style={styles.detailsPane}
+          >
             {topic === undefined ? (
               <EmptyState
                 icon="document-text-outline"
@@ -57,7 +65,7 @@ export function BrokerScreen({ brokerId, path, tab, topic, messageId }: BrokerSc
                 onBack={closeMessage}
               />
             )}
-          </View>
+          </KeyboardAvoidingView>
         )}
       </View>
     </Screen>

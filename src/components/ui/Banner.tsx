@@ -13,6 +13,7 @@ import {
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -33,20 +34,27 @@ interface BannerProps {
 export function Banner({ tone, icon = TONE_ICONS[tone], action, children }: BannerProps): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = useColors()[background];
+  const hasLargeText = useHasLargeText();
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="secondary" color={foreground} style={styles.message}>
-        {children}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={foreground} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <AppText
+          variant="secondary"
+          color={foreground}
+          style={[styles.message, !hasLargeText && styles.inlineMessage]}
+        >
+          {children}
+        </AppText>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" color={foreground} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -60,7 +68,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.tile,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { paddingVertical: SPACING.sm },
+  inlineMessage: { flex: 1 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldMessage, type FieldMessages } from './FieldMessage';
 import { ROW_MIN_HEIGHT, ROW_PADDING } from './Row';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface TextFieldRowProps extends AppTextInputProps, FieldMessages {
   /** Puts the label above the input, for long values. Large text and Android always do. */
@@ -25,7 +26,7 @@ export function TextFieldRow({
   style,
   ...inputProps
 }: TextFieldRowProps): ReactNode {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   // On Android a right-aligned input counts as scrollable, and keeps a drag on it from scrolling the form.
   const hasLabelAbove = isStacked || hasLargeText || Platform.OS === 'android';
 
