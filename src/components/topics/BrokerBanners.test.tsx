@@ -6,7 +6,9 @@ import { pressButton, pressText } from '../../../dev/testing/userActions';
 import type { BrokerSettings } from '../../types/broker';
 import { getBrokerHref } from '../navigation/routes';
 
+const UNSUPPORTED_PROTOCOL_VERSION = 0x84;
 const NOT_AUTHORIZED = 0x87;
+const SERVER_BUSY = 0x89;
 
 async function openBroker(
   arrange: (app: PhoneApp) => unknown = () => undefined,
@@ -55,13 +57,32 @@ test('shows a subscription that was granted at a lower QoS as granted', async ()
   expect(screen.getByText('QoS 1 (you asked for 2)')).toBeOnTheScreen();
 });
 
-test('a refused connection leads to the connection test', async () => {
-  await openBroker((app) => app.fakeBroker.refuseConnect(NOT_AUTHORIZED));
-  expect(screen.getByText('Not authorized')).toBeOnTheScreen();
+test.each([
+  {
+    reason: 'Not authorized',
+    reasonCode: NOT_AUTHORIZED,
+    action: 'Edit sign-in',
+    pathname: '/broker-editor',
+  },
+  { reason: 'Broker busy', reasonCode: SERVER_BUSY, action: 'Find the cause', pathname: '/connection-test' },
+])('the refusal "$reason" leads to $pathname', async ({ reason, reasonCode, action, pathname }) => {
+  await openBroker((app) => app.fakeBroker.refuseConnect(reasonCode));
+  expect(screen.getByText(reason)).toBeOnTheScreen();
 
-  await pressButton('Diagnose');
+  await pressButton(action);
 
-  expect(screen).toHavePathname('/connection-test');
+  expect(screen).toHavePathname(pathname);
+});
+
+test('switches to MQTT 3.1.1 in one tap when the broker refuses MQTT 5', async () => {
+  const { app } = await openBroker(({ fakeBroker }) =>
+    fakeBroker.refuseConnect(UNSUPPORTED_PROTOCOL_VERSION),
+  );
+  app.fakeBroker.connectFailure = undefined;
+
+  await pressButton('Use MQTT 3.1.1');
+
+  expect(screen.getByText('No messages yet')).toBeOnTheScreen();
 });
 
 test('a dropped connection shows its countdown over the last messages', async () => {

@@ -5,9 +5,10 @@ import { formatCount } from '../../services/formatting';
 import { formatTopic } from '../../services/topics/formatTopic';
 import type { Broker } from '../../types/broker';
 import { useAppStore } from '../app/useAppStore';
+import { useFailureActions } from '../brokers/useFailureActions';
 import { CLIENT_ID_CONFLICT_HINT, describeFailure } from '../connection/describeFailure';
 import { useConnectionState } from '../connection/useConnectionState';
-import { getBrokerEditorHref, getConnectionTestHref } from '../navigation/routes';
+import { getBrokerEditorHref } from '../navigation/routes';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { BannerList } from '../ui/BannerList';
@@ -16,6 +17,7 @@ import { useSubscriptionsSheet } from './useSubscriptionsSheet';
 function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
   const { status, lastError } = useConnectionState(broker.id);
   const connect = useAppStore('connectionStore', (state) => state.connect);
+  const [failureAction] = useFailureActions(broker, lastError);
   const connectAction = { label: 'Connect', onPress: () => connect(broker.id) };
 
   if (status === 'disconnected') {
@@ -38,10 +40,7 @@ function ConnectionBanner({ broker }: { broker: Broker }): ReactNode {
     );
   }
   return (
-    <Banner
-      tone={status === 'failed' ? 'error' : 'warning'}
-      action={{ label: 'Diagnose', onPress: () => router.push(getConnectionTestHref(broker.id)) }}
-    >
+    <Banner tone={status === 'failed' ? 'error' : 'warning'} action={failureAction}>
       {lastError.code === 'closedAfterSubscribe' ? detail : title}
     </Banner>
   );

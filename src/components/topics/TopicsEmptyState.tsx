@@ -7,9 +7,10 @@ import type { Broker } from '../../types/broker';
 import type { ConnectionState } from '../../types/connection';
 import type { BranchPath } from '../../types/topics';
 import { useAppStore } from '../app/useAppStore';
+import { useFailureActions } from '../brokers/useFailureActions';
 import { describeFailure } from '../connection/describeFailure';
 import { useConnectionState } from '../connection/useConnectionState';
-import { getBrokerEditorHref, getConnectionTestHref } from '../navigation/routes';
+import { getBrokerEditorHref } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -24,6 +25,7 @@ function describeListening({ subscriptions }: ConnectionState): string {
 function ConnectionEmptyState({ broker }: { broker: Broker }): ReactNode {
   const connection = useConnectionState(broker.id);
   const connect = useAppStore('connectionStore', (state) => state.connect);
+  const [failureAction] = useFailureActions(broker, connection.lastError);
 
   if (connection.status === 'connected') {
     return (
@@ -59,9 +61,7 @@ function ConnectionEmptyState({ broker }: { broker: Broker }): ReactNode {
       title={title}
       message={detail}
     >
-      {connection.lastError.code !== 'noNetwork' && (
-        <Button label="Diagnose" onPress={() => router.push(getConnectionTestHref(broker.id))} />
-      )}
+      {failureAction && <Button {...failureAction} />}
       <Button variant="secondary" label="Try again" onPress={() => connect(broker.id)} />
     </EmptyState>
   );
