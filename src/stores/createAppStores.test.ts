@@ -60,6 +60,17 @@ describe('deleting a broker', () => {
     expect(Object.values(countStoredItems(brokerId))).toEqual([0, 0, 0, 0, 0, 0]);
   });
 
+  test('while the message database cannot be opened deletes its messages at the next launch', async () => {
+    const brokerId = await addUsedBroker('Home');
+    jest.spyOn(app.dependencies, 'openDatabase').mockRejectedValueOnce(new Error('disk is full'));
+    await app.restart();
+
+    await deleteBroker(app.stores, brokerId);
+    await app.restart();
+
+    expect(getMessageDatabase().exec('SELECT * FROM last_message')).toEqual([]);
+  });
+
   test("keeps everything that is another broker's", async () => {
     const keptBrokerId = await addUsedBroker('Home');
 
@@ -68,6 +79,15 @@ describe('deleting a broker', () => {
 
     expect(countStoredItems(keptBrokerId)).toEqual(ONE_OF_EACH);
   });
+});
+
+test('keeps the stored messages while the broker list is unreadable', async () => {
+  const brokerId = await addUsedBroker('Home');
+  app.device.items.set('brokers', 'damaged');
+
+  await app.restart();
+
+  expect(countStoredItems(brokerId).topics).toBe(1);
 });
 
 describe('brokers, favorites and templates are intact after', () => {

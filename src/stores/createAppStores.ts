@@ -75,10 +75,23 @@ function getLifecycles(stores: AppStores): StoreLifecycle[] {
   return Object.values(stores).map((store: StoreApi<StoreLifecycle>) => store.getState());
 }
 
+/** A broker that is deleted while the message database cannot be opened leaves its rows behind. */
+async function removeOrphanedMessages({ noticeStore, brokerStore, topicStore }: AppStores): Promise<void> {
+  const isBrokerListUnknown = noticeStore.getState().notices.some(({ subject }) => subject === 'brokers');
+  if (isBrokerListUnknown) return;
+
+  const brokerIds = new Set(brokerStore.getState().brokers.map(({ id }) => id));
+  const { readers, removeBroker } = topicStore.getState();
+  const orphanedBrokerIds = Object.keys(readers).filter((brokerId) => !brokerIds.has(brokerId));
+  // A failure becomes a notice, and the next launch tries again.
+  await Promise.allSettled(orphanedBrokerIds.map(removeBroker));
+}
+
 export async function loadAppStores(stores: AppStores): Promise<void> {
   for (const lifecycle of getLifecycles(stores)) {
     await lifecycle.load?.();
   }
+  await removeOrphanedMessages(stores);
 }
 
 /** Disconnects first and removes the broker's own record last, so that a failed deletion can be repeated. */
