@@ -6,6 +6,7 @@ import { decodeMessage, getDecodedMessage } from '../../services/decoders/decode
 import type { DecoderId } from '../../services/decoders/decoderTypes';
 import { formatByteCount } from '../../services/formatting';
 import { MAX_INCOMING_PACKET_BYTE_COUNT } from '../../services/mqtt/PacketSplitter';
+import { isPayloadSkipped } from '../../services/payloads/isPayloadSkipped';
 import type { Message } from '../../types/topics';
 import { DecodeFailureBanner } from '../decoders/DecodeFailureBanner';
 import { ImageView } from '../decoders/ImageView';
@@ -42,7 +43,7 @@ export function PayloadTab({
     [isComparable, previousMessage, appliedDecoderId],
   );
 
-  if (message.size > message.payload.length) {
+  if (isPayloadSkipped(message)) {
     return (
       <EmptyState
         icon="warning-outline"

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import type { MqttMessage } from '../../types/mqtt';
 import { encodeBase64 } from '../bytes';
+import { isPayloadSkipped } from '../payloads/isPayloadSkipped';
 import { decodeTextPayload } from '../payloads/textEncoding';
 
 export type HistoryFormatId = 'jsonLines' | 'csv';
@@ -25,13 +26,13 @@ const CSV_COLUMNS = ['received_at', 'topic', 'qos', 'retain', 'size', 'content_t
 /** A cell that a spreadsheet could run as a formula. A plain negative number is safe and stays a number. */
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?([eE][-+]?\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
-function encodePayload({ payload, size }: MqttMessage): EncodedPayload {
-  if (size > payload.length) {
+function encodePayload(message: MqttMessage): EncodedPayload {
+  if (isPayloadSkipped(message)) {
     return { encoding: 'omitted', payload: null };
   }
-  const text = decodeTextPayload(payload);
+  const text = decodeTextPayload(message.payload);
   return text === undefined
-    ? { encoding: 'base64', payload: encodeBase64(payload) }
+    ? { encoding: 'base64', payload: encodeBase64(message.payload) }
     : { encoding: 'utf8', payload: text };
 }
 

@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 
 import type { MqttMessage } from '../../types/mqtt';
 import type { BranchPath } from '../../types/topics';
+import { isPayloadSkipped } from '../payloads/isPayloadSkipped';
 import type { PublishReport } from './publishRetained';
 
 /** The levels that Zigbee2MQTT, Homie, Tasmota, ESPHome and Shelly use for commands. */
@@ -22,9 +23,8 @@ export function isCommandTopic(topic: string): boolean {
   return COMMAND_LEVEL_PATTERN.test(topic);
 }
 
-/** False for a message that was too large to load. */
-export function isRestorable({ payload, size }: MqttMessage): boolean {
-  return payload.length === size;
+export function isRestorable(message: MqttMessage): boolean {
+  return !isPayloadSkipped(message);
 }
 
 /** Turns each sent message that the broker still retains unchanged into a refusal. */

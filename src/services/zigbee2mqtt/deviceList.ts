@@ -1,5 +1,6 @@
 import type { Message, TopicReader } from '../../types/topics';
 import type { DeviceDefinition, DeviceList, JsonObject, ZigbeeDevice } from '../../types/zigbee2mqtt';
+import { isPayloadSkipped } from '../payloads/isPayloadSkipped';
 import { decodeText } from '../payloads/textEncoding';
 import { createSortKey } from '../topics/NameOrder';
 import { getString, isJsonObject, parseJsonValue } from './jsonPayload';
@@ -68,15 +69,15 @@ function sortByName(devices: ZigbeeDevice[]): ZigbeeDevice[] {
     .map(({ device }) => device);
 }
 
-function parseDeviceList({ topic, payload, size }: Message): DeviceList {
-  if (size > payload.length) return { status: 'tooLarge' };
-  const content = parseJsonValue(decodeText(payload));
+function parseDeviceList(message: Message): DeviceList {
+  if (isPayloadSkipped(message)) return { status: 'tooLarge' };
+  const content = parseJsonValue(decodeText(message.payload));
   if (!Array.isArray(content)) return { status: 'malformed' };
 
   const entries = content.filter((entry) => !isJsonObject(entry) || entry.type !== 'Coordinator');
   const devicesByAddress = new Map<string, ZigbeeDevice>();
   for (const entry of entries) {
-    const device = parseDevice(entry, getBaseTopic(topic));
+    const device = parseDevice(entry, getBaseTopic(message.topic));
     if (device) devicesByAddress.set(device.ieeeAddress, device);
   }
   const devices = sortByName([...devicesByAddress.values()]);
