@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createId } from '../services/identifiers';
-import { MqttError } from '../services/mqtt/MqttError';
-import { encodeText } from '../services/payloads/textEncoding';
+import { waitForDelay } from '../services/waitForDelay';
 import {
   createGetPayload,
   getGetTopic,
@@ -12,18 +11,10 @@ import {
 } from '../services/zigbee2mqtt/commands';
 import { getControlModel, listMainValues } from '../services/zigbee2mqtt/controlModel';
 import { readDeviceReport } from '../services/zigbee2mqtt/deviceSnapshot';
-import { getMember, getString, parseJsonObject } from '../services/zigbee2mqtt/jsonPayload';
+import { getMember, getString } from '../services/zigbee2mqtt/jsonPayload';
 import { ZigbeeError } from '../services/zigbee2mqtt/ZigbeeError';
-import type {
-  BridgeReference,
-  BridgeRequest,
-  Control,
-  JsonObject,
-  JsonValue,
-  ZigbeeDevice,
-} from '../types/zigbee2mqtt';
-import type { ConnectionStoreState } from './connectionStore';
-import type { TopicState } from './topicStore';
+import type { BridgeReference, BridgeRequest, Control, JsonValue, ZigbeeDevice } from '../types/zigbee2mqtt';
+import { createJsonExchanger, type JsonExchangeContext } from './jsonExchange';
 
 export const DEVICE_TIMEOUT_MS = 10_000;
 /** Removing a sleeping device makes the bridge wait for its own Zigbee timeout first. */
@@ -53,80 +44,13 @@ export interface ZigbeeState {
   dispose(): void;
 }
 
-interface ZigbeeStoreContext {
-  topicStore: StoreApi<TopicState>;
-  connectionStore: StoreApi<ConnectionStoreState>;
+function createDeviceTimeoutError(device: ZigbeeDevice): ZigbeeError {
+  return new ZigbeeError('deviceTimeout', `no report on ${device.topic} within ${DEVICE_TIMEOUT_MS} ms`);
 }
 
-interface Exchange {
-  topic: string;
-  content: JsonObject;
-  answerTopic: string;
-  isAnswer(content: JsonObject): boolean;
-  timeoutMs: number;
-}
-
-export function createZigbeeStore({
-  topicStore,
-  connectionStore,
-}: ZigbeeStoreContext): StoreApi<ZigbeeState> {
-  const stopFunctions = new Set<() => void>();
-
-  async function publishJson(brokerId: string, topic: string, content: JsonObject): Promise<void> {
-    const { connections, publish } = connectionStore.getState();
-    const connection = connections[brokerId];
-    // A connection opened for the command would not yet be subscribed to the answer.
-    if (connection?.status !== 'connected') {
-      throw new MqttError('notConnected', `broker ${brokerId} is not connected for topic ${topic}`);
-    }
-    // At QoS 1 an MQTT 5 broker reports a denied publish.
-    const qos = connection.serverLimits?.maximumQos === 0 ? 0 : 1;
-    const payload = encodeText(JSON.stringify(content));
-    await publish(brokerId, { topic, payload, qos, retain: false }, { keepConnected: true });
-  }
-
-  /** Resolves with the first answer that arrives after the call, or with `undefined` on a timeout. */
-  async function exchangeMessages(brokerId: string, exchange: Exchange): Promise<JsonObject | undefined> {
-    const { getLiveReader } = topicStore.getState();
-    let lastCheckedId = getLiveReader(brokerId).getLatestMessage(exchange.answerTopic)?.id ?? -1;
-
-    function findAnswer(): JsonObject | undefined {
-      const history = getLiveReader(brokerId).getHistory(exchange.answerTopic);
-      for (const { id, payload } of history.filter((message) => message.id > lastCheckedId)) {
-        lastCheckedId = id;
-        const content = parseJsonObject(payload);
-        if (content && exchange.isAnswer(content)) return content;
-      }
-      return undefined;
-    }
-
-    await publishJson(brokerId, exchange.topic, exchange.content);
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => finish(findAnswer()), exchange.timeoutMs);
-      const unsubscribe = topicStore.subscribe(checkForAnswer);
-
-      function stop(): void {
-        clearTimeout(timer);
-        unsubscribe();
-        stopFunctions.delete(stop);
-      }
-      function finish(answer: JsonObject | undefined): void {
-        stop();
-        resolve(answer);
-      }
-      function checkForAnswer(): void {
-        const answer = findAnswer();
-        if (answer) finish(answer);
-      }
-
-      stopFunctions.add(stop);
-      checkForAnswer();
-    });
-  }
-
-  function createDeviceTimeoutError(device: ZigbeeDevice): ZigbeeError {
-    return new ZigbeeError('deviceTimeout', `no report on ${device.topic} within ${DEVICE_TIMEOUT_MS} ms`);
-  }
+export function createZigbeeStore(context: JsonExchangeContext): StoreApi<ZigbeeState> {
+  const { topicStore } = context;
+  const { publishJson, exchangeMessages, dispose } = createJsonExchanger(context);
 
   return createStore<ZigbeeState>((set, get) => ({
     pendingCommands: [],
@@ -182,7 +106,7 @@ export function createZigbeeStore({
         const content = createGetPayload(listMainValues(getControlModel(device.definition)));
         if (!content) continue;
         await publishJson(brokerId, getGetTopic(device), content);
-        await new Promise((resolve) => setTimeout(resolve, REFRESH_INTERVAL_MS));
+        await waitForDelay(REFRESH_INTERVAL_MS);
       }
     },
 
@@ -207,6 +131,6 @@ export function createZigbeeStore({
       }
     },
 
-    dispose: () => stopFunctions.forEach((stop) => stop()),
+    dispose,
   }));
 }
