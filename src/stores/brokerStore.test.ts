@@ -18,7 +18,13 @@ test('keeps a broker across a restart', async () => {
   expect(getState().brokers).toEqual([broker]);
 });
 
-test('generates a blank client ID once and keeps it through an edit', async () => {
+test('replaces a blank client ID with a generated one', async () => {
+  const broker = await context.app.addBroker({ clientId: '' });
+
+  expect(broker.clientId).not.toBe('');
+});
+
+test('keeps a generated client ID through an edit', async () => {
   const broker = await context.app.addBroker({ clientId: '' });
 
   const editedBroker = await getState().saveBroker({
@@ -26,7 +32,6 @@ test('generates a blank client ID once and keeps it through an edit', async () =
     settings: { ...broker, name: 'Office' },
   });
 
-  expect(broker.clientId).not.toBe('');
   expect(editedBroker.clientId).toBe(broker.clientId);
 });
 

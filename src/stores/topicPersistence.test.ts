@@ -175,14 +175,19 @@ describe('storage faults', () => {
     await expect(app.actions.removeBroker(BROKER_ID)).rejects.toThrow('cannot delete the stored messages');
   });
 
-  test('a full disk is reported and the topics stay in memory', async () => {
+  test('a full disk is reported', async () => {
     const app = await receiveOnFullDisk();
 
     expect(app.noticeStore.getState().notices).toMatchObject([{ kind: 'writeFailed', subject: 'messages' }]);
+  });
+
+  test('a full disk leaves the topics in memory', async () => {
+    const app = await receiveOnFullDisk();
+
     expect(app.actions.getLiveReader(BROKER_ID).topicCount).toBe(2);
   });
 
-  test('the topics are saved once the disk has room again', async () => {
+  test('the topics are saved once the disk has free space again', async () => {
     const app = await receiveOnFullDisk();
 
     app.getDatabase().exec('PRAGMA max_page_count = 1000');

@@ -14,7 +14,7 @@ import { readDeviceReport } from '../services/zigbee2mqtt/deviceSnapshot';
 import { getMember, getString } from '../services/zigbee2mqtt/jsonPayload';
 import { ZigbeeError } from '../services/zigbee2mqtt/ZigbeeError';
 import type { BridgeReference, BridgeRequest, Control, JsonValue, ZigbeeDevice } from '../types/zigbee2mqtt';
-import { createJsonExchanger, type JsonExchangeContext } from './jsonExchange';
+import { createJsonExchanger, type JsonExchangeContext } from './jsonExchanger';
 
 export const DEVICE_TIMEOUT_MS = 10_000;
 /** Removing a sleeping device makes the bridge wait for its own Zigbee timeout first. */

@@ -98,10 +98,16 @@ test('reports nothing more after it is stopped', async () => {
   expect(getState().report).toBeUndefined();
 });
 
-test('fails at once without a network, and tests again when it returns', async () => {
+test('fails at once without a network', async () => {
   app.device.setNetworkType('none');
   await getState().startTest((await addBroker()).id);
+
   expect(getState().report.steps[0].failure.code).toBe('noNetwork');
+});
+
+test('tests again when the network returns', async () => {
+  app.device.setNetworkType('none');
+  await getState().startTest((await addBroker()).id);
 
   app.device.setNetworkType('wifi');
 

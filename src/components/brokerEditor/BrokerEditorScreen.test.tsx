@@ -209,10 +209,16 @@ describe('a stored broker with a password', () => {
     expect([getBrokers()[0].passwordRef, app.device.secrets.size]).toEqual([undefined, 0]);
   });
 
-  test('asks again for a password that cannot be read, and is not saved without it', async () => {
+  test('asks again for a password that cannot be read', async () => {
     app.device.secrets.clear();
     await openEditor();
+
     expect(screen.getByText(/The saved password cannot be read/)).toBeOnTheScreen();
+  });
+
+  test('is not saved without a password that cannot be read', async () => {
+    app.device.secrets.clear();
+    await openEditor();
 
     await pressControl('button', 'Save');
 

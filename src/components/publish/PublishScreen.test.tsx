@@ -140,7 +140,7 @@ test("refuses a message over the broker's limit, and names the limit", async () 
   expect(screen.getByText(/accepts up to 1 KB/)).toBeOnTheScreen();
 });
 
-test('keeps the draft when its delivery is unknown, and asks before discarding it', async () => {
+test('treats a draft whose delivery is unknown as unsent when closing', async () => {
   const fakeBroker = await openPublish();
   fakeBroker.publishOutcome = new MqttError('deliveryUnknown', 'dropped');
   await typeText('Payload', 'unlock');

@@ -21,10 +21,15 @@ async function openCleanup(topics) {
   return app.fakeBroker;
 }
 
-test('says that subscribers will receive an empty message, and sends nothing yet', async () => {
-  const fakeBroker = await openCleanup(['a']);
+test('says that subscribers will receive an empty message', async () => {
+  await openCleanup(['a']);
 
   expect(screen.getByText(/Subscribers will receive an empty message/)).toBeOnTheScreen();
+});
+
+test('sends nothing during the review', async () => {
+  const fakeBroker = await openCleanup(['a']);
+
   expect(fakeBroker.publishedMessages).toEqual([]);
 });
 

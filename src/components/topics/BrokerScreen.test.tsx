@@ -119,7 +119,16 @@ describe('navigation', () => {
     await pressText('c');
 
     await pressButton('a');
+
     expect(getCrumbLabels()).toEqual(['All topics', 'a']);
+  });
+
+  test('Back from a skipped level that a crumb opened does not return to the deeper levels', async () => {
+    await openTree(['a/b/c/d', 'a/b/e']);
+    await pressText('a');
+    await pressText('c');
+    await pressButton('a');
+
     await pressButton('Back');
 
     expect(getCrumbLabels()).toEqual(['All topics']);
