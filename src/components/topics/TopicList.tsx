@@ -3,8 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Broker } from '../../types/broker';
-import type { BranchPath } from '../../types/topics';
-import { useAppStore } from '../app/useAppStore';
+import type { BranchPath, TopicSortOrder } from '../../types/topics';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { TopicRow } from './TopicRow';
 import { TopicsEmptyState } from './TopicsEmptyState';
@@ -30,9 +29,9 @@ export function TopicList({
   onOpenBranch,
   onOpenTopic,
   onOpenAncestor,
-}: TopicListProps): ReactNode {
+  sortOrder,
+}: TopicListProps & { sortOrder: TopicSortOrder }): ReactNode {
   const styles = useStyles();
-  const sortOrder = useAppStore('settingsStore', (state) => state.topicSortOrder);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isTouched, setIsTouched] = useState(false);
   const rowPaths = useRowPaths(broker.id, path, { sortOrder, isOrderHeld: isScrolled || isTouched });
@@ -48,7 +47,6 @@ export function TopicList({
       onTouchCancel={() => setIsTouched(false)}
     >
       <FlashList
-        key={sortOrder}
         data={rowPaths}
         keyExtractor={(rowPath) => `/${rowPath}`}
         // At the top, new rows must appear in view. Further down, they must not move the visible ones.

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppStore } from '../app/useAppStore';
 import { Breadcrumb } from './Breadcrumb';
 import { SortButton } from './SortButton';
 import { TopicList, type TopicListProps } from './TopicList';
@@ -9,6 +10,7 @@ import { useHasTopics } from './useTopicReader';
 export function TopicsTab(props: TopicListProps): ReactNode {
   const { broker, path, onOpenAncestor } = props;
   const hasTopics = useHasTopics(broker.id);
+  const sortOrder = useAppStore('settingsStore', (state) => state.topicSortOrder);
 
   return (
     <>
@@ -18,7 +20,7 @@ export function TopicsTab(props: TopicListProps): ReactNode {
           <SortButton />
         </View>
       )}
-      <TopicList key={JSON.stringify(path)} {...props} />
+      <TopicList key={JSON.stringify([path, sortOrder])} sortOrder={sortOrder} {...props} />
     </>
   );
 }
