@@ -89,6 +89,16 @@ test('sends the edited fields of a composite in one command', async () => {
   ]);
 });
 
+test('keeps the unsent fields of a composite across a change of tab', async () => {
+  const home = await renderDevice('Desk lamp');
+  await home.deliverMessage('Desk lamp', { level_config: { execute_if_off: false } });
+  await pressControls(['tab', 'Settings'], ['switch', 'Execute if off']);
+
+  await pressControls(['tab', 'Overview'], ['tab', 'Settings'], 'Send Level config');
+
+  expect(home.listCommands()).toEqual([['Desk lamp/set', { level_config: { execute_if_off: true } }]]);
+});
+
 test('unlocks only after a confirmation', async () => {
   const home = await renderDevice('Back door lock');
 

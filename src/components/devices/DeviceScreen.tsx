@@ -56,12 +56,19 @@ function DeviceContent({ bridge, device, broker }: DeviceContentProps): ReactNod
   const snapshot = useDeviceSnapshot(brokerId, device);
   const { isRemoving, renameDevice, removeDevice } = useDeviceManagement(bridge, device);
   const [chosenTab, setChosenTab] = useState<DeviceTab>();
+  // A tab that was left stays mounted, so that a composite's unsent fields are kept.
+  const [leftTabs, setLeftTabs] = useState<DeviceTab[]>([]);
 
   const { sections } = getControlModel(device.definition);
   const tabs = TABS.filter(
     ({ value }) => value === 'details' || sections.some((section) => getSectionTab(section) === value),
   );
   const tab = (tabs.find(({ value }) => value === chosenTab) ?? tabs[0]).value;
+
+  function selectTab(nextTab: DeviceTab): void {
+    setLeftTabs([...new Set([...leftTabs, tab])]);
+    setChosenTab(nextTab);
+  }
 
   function showActions(): void {
     const publishHref = getPublishHref({ brokerId, topic: getSetTopic(device) });
@@ -97,19 +104,19 @@ function DeviceContent({ bridge, device, broker }: DeviceContentProps): ReactNod
               label="Device sections"
               options={tabs}
               value={tab}
-              onChange={setChosenTab}
+              onChange={selectTab}
             />
           )}
         </View>
         {sections
-          .filter((section) => getSectionTab(section) === tab)
+          .filter((section) => [tab, ...leftTabs].includes(getSectionTab(section)))
           .map((section) => (
-            <ControlSectionView
+            <View
               key={`${section.kind} ${section.endpoint}`}
-              bridge={bridge}
-              snapshot={snapshot}
-              section={section}
-            />
+              style={getSectionTab(section) !== tab && styles.hidden}
+            >
+              <ControlSectionView bridge={bridge} snapshot={snapshot} section={section} />
+            </View>
           ))}
         {tab === 'details' && <DeviceFacts device={device} />}
       </ScreenScrollView>
@@ -146,4 +153,7 @@ export function DeviceScreen({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.sm, marginBottom: -SPACING.sm } });
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  header: { gap: SPACING.sm, marginBottom: -SPACING.sm },
+});
