@@ -14,7 +14,7 @@ import { Section } from '../ui/Section';
 import { Toggle } from '../ui/Toggle';
 
 function EntrySummary({ entry }: { entry: BrokerEntry }): ReactNode {
-  const { settings, templates, favorites, hasPassword } = entry;
+  const { settings, templates, favorites, hasPassword, hasPathQuery } = entry;
   const certificates = useAppStore('certificateStore', (state) => state.certificates);
   const certificateIds = [
     ...(settings.validation === 'selfSigned' ? settings.caCertIds : []),
@@ -39,6 +39,7 @@ function EntrySummary({ entry }: { entry: BrokerEntry }): ReactNode {
         {templates.length > 0 && <Badge label={formatCount(templates.length, 'shortcut')} />}
         {favorites.length > 0 && <Badge label={formatCount(favorites.length, 'favorite')} />}
         {hasPassword && <Badge label="Needs its password" tone="warning" icon="key" />}
+        {hasPathQuery && <Badge label="Needs its full WebSocket path" tone="warning" icon="key" />}
         {isCertificateMissing && <Badge label="Needs its certificate" tone="warning" icon="ribbon" />}
       </BadgeRow>
     </View>

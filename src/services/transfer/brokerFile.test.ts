@@ -56,6 +56,14 @@ test.each(['broker-id', 'template-id', 'password.reference', 'wasConnected'])(
   },
 );
 
+test('leaves out the query of a WebSocket path, and says so', () => {
+  const text = formatBrokerFile([{ ...BROKER, wsPath: '/mqtt?token=secret' }], [], []);
+
+  expect(parseBrokerFile(Buffer.from(text))).toMatchObject([
+    { settings: { wsPath: '/mqtt' }, hasPathQuery: true },
+  ]);
+});
+
 test.each([
   ['UTF-16', Buffer.from(`\ufeff${FILE_TEXT}`, 'utf16le'), { code: 'notUtf8' }],
   ['Latin-1', Buffer.from(FILE_TEXT, 'latin1'), { code: 'notUtf8' }],

@@ -17,6 +17,8 @@ export const MAX_IMPORTED_BROKER_COUNT = 200;
 const brokerEntrySchema = z.object({
   settings: brokerSettingsSchema,
   hasPassword: z.boolean(),
+  /** The query of a WebSocket path often holds an access token, so it is left out. */
+  hasPathQuery: z.boolean().optional(),
   templates: z.array(publishTemplateSchema.omit({ id: true, brokerId: true })),
   favorites: z.array(z.string()),
 });
@@ -48,8 +50,9 @@ export function formatBrokerFile(
 ): string {
   const entries = brokers.map((broker) =>
     brokerEntrySchema.parse({
-      settings: broker,
+      settings: { ...broker, wsPath: broker.wsPath.split('?')[0] },
       hasPassword: broker.passwordRef !== undefined,
+      hasPathQuery: broker.wsPath.includes('?') || undefined,
       templates: allTemplates.filter(({ brokerId }) => brokerId === broker.id),
       favorites: allFavorites.filter(({ brokerId }) => brokerId === broker.id).map(({ path }) => path),
     }),
