@@ -7,7 +7,15 @@ import { MESSAGE_DATABASE_NAME } from '../database/messageDatabase';
 import { createDraft } from '../services/publishing/createDraft';
 import { deleteBroker } from './createAppStores';
 
-const ONE_OF_EACH = { brokers: 1, topics: 1, templates: 1, favorites: 1, recents: 1, passwords: 1 };
+const ONE_OF_EACH = {
+  brokers: 1,
+  topics: 1,
+  templates: 1,
+  favorites: 1,
+  recents: 1,
+  publishes: 1,
+  passwords: 1,
+};
 
 let app: TestApp;
 
@@ -24,17 +32,20 @@ async function storeMessage(brokerId: string, fields: Parameters<typeof createMe
 
 /** Adds a broker with one of everything that can belong to it, and returns its ID. */
 async function addUsedBroker(name: string) {
-  const { templateStore, bookmarkStore } = app.stores;
+  const { templateStore, bookmarkStore, publishStore } = app.stores;
   const { id: brokerId } = await app.addBroker({ name }, `${name}-password`);
   await storeMessage(brokerId, { topic: 'lamp' });
-  await templateStore.getState().saveTemplate({ name, draft: createDraft(brokerId, 'lamp/set', 'ON') });
+  const draft = createDraft(brokerId, 'lamp/set', 'ON');
+  await templateStore.getState().saveTemplate({ name, draft });
+  await publishStore.getState().sendDraft(draft);
   await bookmarkStore.getState().toggleFavorite({ brokerId, path: 'lamp' });
   await bookmarkStore.getState().recordRecent({ brokerId, path: 'lamp' });
   return brokerId;
 }
 
-function countStoredItems(brokerId: string) {
-  const { brokerStore, topicStore, templateStore, bookmarkStore } = app.stores;
+async function countStoredItems(brokerId: string) {
+  const { brokerStore, topicStore, templateStore, bookmarkStore, publishStore } = app.stores;
+  await publishStore.getState().loadRecentPublishes(brokerId);
   const countOwned = (items) => items.filter((item) => item.brokerId === brokerId).length;
   return {
     brokers: brokerStore.getState().brokers.filter(({ id }) => id === brokerId).length,
@@ -42,6 +53,7 @@ function countStoredItems(brokerId: string) {
     templates: countOwned(templateStore.getState().templates),
     favorites: countOwned(bookmarkStore.getState().favorites),
     recents: countOwned(bookmarkStore.getState().recents),
+    publishes: publishStore.getState().recentPublishes[brokerId]?.length,
     passwords: app.device.secrets.size,
   };
 }
@@ -57,7 +69,7 @@ describe('deleting a broker', () => {
     await deleteBroker(app.stores, brokerId);
     await app.restart();
 
-    expect(Object.values(countStoredItems(brokerId))).toEqual([0, 0, 0, 0, 0, 0]);
+    expect(Object.values(await countStoredItems(brokerId))).toEqual([0, 0, 0, 0, 0, 0, 0]);
   });
 
   test('while the message database cannot be opened deletes its messages at the next launch', async () => {
@@ -77,7 +89,7 @@ describe('deleting a broker', () => {
     await deleteBroker(app.stores, await addUsedBroker('Office'));
     await app.restart();
 
-    expect(countStoredItems(keptBrokerId)).toEqual(ONE_OF_EACH);
+    expect(await countStoredItems(keptBrokerId)).toEqual(ONE_OF_EACH);
   });
 });
 
@@ -87,7 +99,7 @@ test('keeps the stored messages while the broker list is unreadable', async () =
 
   await app.restart();
 
-  expect(countStoredItems(brokerId).topics).toBe(1);
+  expect((await countStoredItems(brokerId)).topics).toBe(1);
 });
 
 describe('brokers, favorites and templates are intact after', () => {
@@ -100,7 +112,7 @@ describe('brokers, favorites and templates are intact after', () => {
     await storeMessage(brokerId, { topic: 'unsaved' });
     await app.restart();
 
-    expect(countStoredItems(brokerId)).toEqual(ONE_OF_EACH);
+    expect(await countStoredItems(brokerId)).toEqual(ONE_OF_EACH);
   });
 
   test('a full disk', async () => {
@@ -112,7 +124,7 @@ describe('brokers, favorites and templates are intact after', () => {
     await expect(app.addBroker({ name: 'Unsaved' }, 'unsaved-password')).rejects.toThrow();
     await app.restart();
 
-    expect(countStoredItems(brokerId)).toEqual(ONE_OF_EACH);
+    expect(await countStoredItems(brokerId)).toEqual(ONE_OF_EACH);
   });
 
   test('damage to the message database', async () => {
@@ -122,6 +134,6 @@ describe('brokers, favorites and templates are intact after', () => {
 
     await app.restart();
 
-    expect(countStoredItems(brokerId)).toEqual({ ...ONE_OF_EACH, topics: 0 });
+    expect(await countStoredItems(brokerId)).toEqual({ ...ONE_OF_EACH, topics: 0 });
   });
 });
