@@ -30,6 +30,8 @@ export function BrokerScreen({ brokerId, path, tab, topic, messageId }: BrokerSc
   const broker = useBroker(brokerId);
   const hasDetailsPane = useHasDetailsPane();
   const { closeMessage } = useTreeNavigation(brokerId);
+  // A device opens on a screen of its own, so an empty pane beside that tab would never fill.
+  const showsDetailsPane = hasDetailsPane && (tab !== 'devices' || topic !== undefined);
   if (broker === undefined) return <MissingBroker />;
 
   return (
@@ -42,7 +44,7 @@ export function BrokerScreen({ brokerId, path, tab, topic, messageId }: BrokerSc
           tab={tab}
           selectedTopic={hasDetailsPane ? topic : undefined}
         />
-        {hasDetailsPane && (
+        {showsDetailsPane && (
           // The pane starts below the top inset, and its bar already pads the bottom inset.
           <KeyboardAvoidingView
             behavior="padding"
