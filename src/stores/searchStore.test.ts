@@ -13,15 +13,13 @@ function startSearch(request) {
   const store = createSearchStore(context.app.stores);
   const stopWatching = store.getState().watch();
   const setRequest = (changes) =>
-    store
-      .getState()
-      .setRequest({
-        matchCase: false,
-        includesTopics: true,
-        includesPayloads: true,
-        brokerId: undefined,
-        ...changes,
-      });
+    store.getState().setRequest({
+      matchCase: false,
+      includesTopics: true,
+      includesPayloads: true,
+      brokerId: undefined,
+      ...changes,
+    });
   setRequest(request);
   return {
     store,

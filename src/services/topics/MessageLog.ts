@@ -7,6 +7,9 @@ import type { LogEntry, TopicNode } from './topicNode';
 /** Compaction waits for this many dropped entries, and for as many as are stored: amortized O(1). */
 const MIN_COMPACTION_ENTRY_COUNT = 1_024;
 
+/** A payload is skipped only in a packet of over 16 MiB, of which a topic takes at most 64 KB. */
+const MIN_SKIPPED_PAYLOAD_BYTE_COUNT = 1024 * 1024;
+
 /** Topics are evicted in ascending priority. */
 export const EVICTION_PRIORITY = { ordinary: 0, retained: 1, favorite: 2 };
 
@@ -20,16 +23,22 @@ function getPropertiesByteCount(properties: MessageProperties): number {
 }
 
 function createOldestFirstQueue(): TinyQueue<LogEntry> {
-  return new TinyQueue<LogEntry>([], (firstEntry, secondEntry) => firstEntry.id - secondEntry.id);
+  return new TinyQueue<LogEntry>(
+    [],
+    (firstEntry, secondEntry) => firstEntry.messageId - secondEntry.messageId,
+  );
 }
 
 /**
  * One broker's messages in arrival order. A dropped message leaves an empty entry until the next
  * compaction, so dropping is O(1) and a message ID is found by binary search.
+ *
+ * The log, its entries and the nodes share no property name that one function reads, because Hermes
+ * caches one object shape per name and function.
  */
 export class MessageLog {
-  messageCount = 0;
-  byteCount = 0;
+  storedCount = 0;
+  storedByteCount = 0;
   entries: LogEntry[] = [];
 
   /** Every stored entry before this index was its topic's latest when eviction passed it. */
@@ -41,22 +50,24 @@ export class MessageLog {
   private topicEvictionIndexes = [0, 0, 0];
 
   appendMessage(node: TopicNode, message: Message): LogEntry {
-    const { id, payload, properties } = message;
-    const byteCount = payload.length + (properties === undefined ? 0 : getPropertiesByteCount(properties));
-    const entry: LogEntry = { id, node, message, byteCount, nextEntry: undefined };
+    const { id, size, properties } = message;
+    // On Hermes, a typed array's `length` is a native call. Only a skipped payload is shorter than `size`.
+    const payloadByteCount = size < MIN_SKIPPED_PAYLOAD_BYTE_COUNT ? size : message.payload.length;
+    const byteCount = payloadByteCount + (properties === undefined ? 0 : getPropertiesByteCount(properties));
+    const entry: LogEntry = { messageId: id, node, message, byteCount, nextEntry: undefined };
     const previousEntry = node.latestEntry;
     if (previousEntry === undefined) {
       node.oldestEntry = entry;
     } else {
       previousEntry.nextEntry = entry;
-      if (previousEntry.id <= this.lastSparedId) this.supersededEntries.push(previousEntry);
+      if (previousEntry.messageId <= this.lastSparedId) this.supersededEntries.push(previousEntry);
     }
     node.latestEntry = entry;
     node.storedMessageCount += 1;
     // On Hermes, `push` is a native call and costs more.
     this.entries[this.entries.length] = entry;
-    this.messageCount += 1;
-    this.byteCount += byteCount;
+    this.storedCount += 1;
+    this.storedByteCount += byteCount;
     return entry;
   }
 
@@ -68,11 +79,11 @@ export class MessageLog {
     node.storedMessageCount -= 1;
     entry.message = undefined;
     entry.nextEntry = undefined;
-    this.messageCount -= 1;
-    this.byteCount -= entry.byteCount;
+    this.storedCount -= 1;
+    this.storedByteCount -= entry.byteCount;
 
-    const droppedCount = this.entries.length - this.messageCount;
-    if (droppedCount > this.messageCount && droppedCount >= MIN_COMPACTION_ENTRY_COUNT) this.compactEntries();
+    const droppedCount = this.entries.length - this.storedCount;
+    if (droppedCount > this.storedCount && droppedCount >= MIN_COMPACTION_ENTRY_COUNT) this.compactEntries();
   }
 
   /** Drops the oldest message that is not its topic's latest. Returns false when there is none. */
@@ -85,14 +96,13 @@ export class MessageLog {
       }
     }
     const { entries } = this;
-    while (this.evictionIndex < entries.length) {
-      const entry = entries[this.evictionIndex];
+    for (let entry = entries[this.evictionIndex]; entry !== undefined; entry = entries[this.evictionIndex]) {
       this.evictionIndex += 1;
       if (entry.nextEntry !== undefined) {
         this.dropOldestMessage(entry.node);
         return true;
       }
-      this.lastSparedId = entry.id;
+      this.lastSparedId = entry.messageId;
     }
     return false;
   }
@@ -139,7 +149,7 @@ export class MessageLog {
     let highIndex = this.entries.length;
     while (lowIndex < highIndex) {
       const middleIndex = (lowIndex + highIndex) >>> 1;
-      if (this.entries[middleIndex].id < messageId) lowIndex = middleIndex + 1;
+      if (this.entries[middleIndex].messageId < messageId) lowIndex = middleIndex + 1;
       else highIndex = middleIndex;
     }
     return lowIndex;

@@ -55,8 +55,8 @@ export class TopicTree {
   /** The hot path: for a known topic, one map lookup and one allocation. */
   addMessage(message: MqttMessage): void {
     const node = this.nodesByTopic.get(message.topic) ?? this.addTopic(message.topic);
-    const isFirstOfConnection = node.connectionNumber !== this.connectionNumber;
-    if (isFirstOfConnection) node.connectionNumber = this.connectionNumber;
+    const isFirstOfConnection = node.lastConnectionNumber !== this.connectionNumber;
+    if (isFirstOfConnection) node.lastConnectionNumber = this.connectionNumber;
 
     if (message.retain) {
       // An empty retained message deletes the broker's retained message (MQTT 5, section 3.3.1.3).
@@ -146,7 +146,7 @@ export class TopicTree {
     }
 
     if (node.storedMessageCount > limits.maxMessagesPerTopic) log.dropOldestMessage(node);
-    while (log.messageCount > limits.maxMessageCount || log.byteCount > limits.maxMessageBytes) {
+    while (log.storedCount > limits.maxMessageCount || log.storedByteCount > limits.maxMessageBytes) {
       if (!log.evictOldestMessage()) this.evictTopic();
     }
     while (this.topicCharacterCount > limits.maxTopicCharacters) this.evictTopic();

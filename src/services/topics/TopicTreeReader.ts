@@ -14,7 +14,7 @@ export class TopicTreeReader implements TopicReader {
 
   constructor(private readonly tree: TopicTree) {
     this.topicCount = tree.nodesByTopic.size;
-    this.storedMessageCount = tree.log.messageCount;
+    this.storedMessageCount = tree.log.storedCount;
     this.receivedMessageCount = tree.receivedMessageCount;
     this.receivedByteCount = tree.receivedByteCount;
     this.droppedTopicCount = tree.droppedTopicCount;
@@ -86,7 +86,10 @@ export class TopicTreeReader implements TopicReader {
     // A topic's messages are dropped oldest first, so the stored ones are one range of IDs.
     const { oldestEntry, latestEntry } = this.tree.nodesByTopic.get(topic) ?? {};
     return (
-      oldestEntry !== undefined && latestEntry !== undefined && id >= oldestEntry.id && id <= latestEntry.id
+      oldestEntry !== undefined &&
+      latestEntry !== undefined &&
+      id >= oldestEntry.messageId &&
+      id <= latestEntry.messageId
     );
   }
 }

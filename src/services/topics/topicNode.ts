@@ -3,7 +3,7 @@ import type { NameOrder } from './NameOrder';
 
 /** A message's position in the broker's log and in its topic's history. */
 export interface LogEntry {
-  readonly id: number;
+  readonly messageId: number;
   readonly node: TopicNode;
   /** `undefined` once the message is dropped. */
   message: Message | undefined;
@@ -28,7 +28,7 @@ export interface TopicNode {
   messageCount: number;
   isRetained: boolean;
   /** The number of the connection that last delivered a message on this topic. */
-  connectionNumber: number;
+  lastConnectionNumber: number;
   hasUnsavedChange: boolean;
   isInDatabase: boolean;
 
@@ -53,7 +53,7 @@ export function createTopicNode(path: string): TopicNode {
     storedMessageCount: 0,
     messageCount: 0,
     isRetained: false,
-    connectionNumber: 0,
+    lastConnectionNumber: 0,
     hasUnsavedChange: false,
     isInDatabase: false,
     branchTopicCount: 0,
@@ -75,7 +75,8 @@ export function getLatestBranchMessage(branchNode: TopicNode): Message | undefin
   if (branchNode.latestBranchEntry?.message === undefined) {
     let newestEntry: LogEntry | undefined;
     for (const { latestEntry } of collectTopicNodes(branchNode)) {
-      if (latestEntry !== undefined && latestEntry.id > (newestEntry?.id ?? 0)) newestEntry = latestEntry;
+      if (latestEntry !== undefined && latestEntry.messageId > (newestEntry?.messageId ?? 0))
+        newestEntry = latestEntry;
     }
     branchNode.latestBranchEntry = newestEntry;
   }
