@@ -11,7 +11,11 @@ const DEVICES = [
   { name: 'tablet-landscape', viewport: { width: 1194, height: 834 }, insets: TABLET_INSETS },
   { name: 'tablet-portrait', viewport: { width: 834, height: 1194 }, insets: TABLET_INSETS },
   { name: 'small-phone', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-  { name: 'phone-landscape', viewport: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
+  {
+    name: 'phone-landscape',
+    viewport: { width: 844, height: 390 },
+    insets: { left: 47, right: 47, bottom: 21 },
+  },
   { name: 'large-text', viewport: { width: 375, height: 812 }, insets: PHONE_INSETS, fontScale: 2 },
   { name: 'phone', viewport: { width: 390, height: 844 }, insets: PHONE_INSETS },
 ];
