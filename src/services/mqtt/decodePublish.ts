@@ -43,7 +43,7 @@ export function decodePublish(packet: RawPacket, isVersion5: boolean, receivedAt
 
   return {
     id: 0,
-    topic: decodeUtf8(new Uint8Array(buffer, byteOffset + bodyStart + 2, topicLength)),
+    topic: decodeUtf8(new Uint8Array(buffer, byteOffset + bodyStart + 2, topicLength), topicLength),
     payload:
       skippedByteCount > 0
         ? new Uint8Array(0)

@@ -1,5 +1,5 @@
 import type { MessageProperties } from '../../types/mqtt';
-import { decodeLatin1 } from '../payloads/textEncoding';
+import { decodeCountedLatin1 } from '../payloads/textEncoding';
 import { MqttError } from './MqttError';
 import type { RawPacket } from './PacketSplitter';
 
@@ -26,8 +26,8 @@ export function createMalformedError(problem: string): MqttError {
 }
 
 /** Runs entirely in the engine. On Hermes, `Buffer` and `TextDecoder` loop over each byte in JavaScript. */
-export function decodeUtf8(view: Uint8Array): string {
-  const byteString = decodeLatin1(view);
+export function decodeUtf8(view: Uint8Array, byteCount: number): string {
+  const byteString = decodeCountedLatin1(view, byteCount);
   const percentEncodedText = escape(byteString);
   if (percentEncodedText.length === byteString.length) return byteString;
   try {
@@ -65,6 +65,11 @@ function readField(cursor: Cursor): Uint8Array {
   return new Uint8Array(buffer, byteOffset + offset + 2, end - offset - 2);
 }
 
+function readString(cursor: Cursor): string {
+  const start = cursor.offset + 2;
+  return decodeUtf8(readField(cursor), cursor.offset - start);
+}
+
 export function readProperties(cursor: Cursor): MessageProperties {
   const properties: MessageProperties = {};
   while (cursor.offset < cursor.end) {
@@ -72,12 +77,12 @@ export function readProperties(cursor: Cursor): MessageProperties {
     switch (identifier) {
       case USER_PROPERTY:
         (properties.userProperties ??= []).push({
-          key: decodeUtf8(readField(cursor)),
-          value: decodeUtf8(readField(cursor)),
+          key: readString(cursor),
+          value: readString(cursor),
         });
         break;
       case CONTENT_TYPE:
-        properties.contentType = decodeUtf8(readField(cursor));
+        properties.contentType = readString(cursor);
         break;
       case PAYLOAD_FORMAT_INDICATOR:
         properties.isUtf8Payload = readInteger(cursor, 1) !== 0;
@@ -86,7 +91,7 @@ export function readProperties(cursor: Cursor): MessageProperties {
         properties.messageExpirySec = readInteger(cursor, 4);
         break;
       case RESPONSE_TOPIC:
-        properties.responseTopic = decodeUtf8(readField(cursor));
+        properties.responseTopic = readString(cursor);
         break;
       case CORRELATION_DATA:
         properties.correlationData = new Uint8Array(readField(cursor));

@@ -13,10 +13,18 @@ const NON_LATIN1_PATTERN = /[^\x00-\xff]/;
 // On Hermes, `Buffer` and `TextDecoder` decode in interpreted loops. The built-in functions used
 // here run natively and are about ten times as fast.
 
+const { fromCharCode } = String;
+const { apply } = Reflect;
+
 /** Maps each byte to the character U+0000–U+00FF. */
 export function decodeLatin1(bytes: Uint8Array): string {
-  if (bytes.length <= DECODE_CHUNK_BYTE_COUNT) {
-    return Reflect.apply(String.fromCharCode, undefined, bytes);
+  return decodeCountedLatin1(bytes, bytes.length);
+}
+
+/** For a hot path that knows `bytes.length`, which on Hermes takes a native call to read. */
+export function decodeCountedLatin1(bytes: Uint8Array, byteCount: number): string {
+  if (byteCount <= DECODE_CHUNK_BYTE_COUNT) {
+    return apply(fromCharCode, undefined, bytes);
   }
   const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTE_COUNT) {
