@@ -12,6 +12,11 @@ import { useRowPaths } from './useRowPaths';
 /** Within this offset the list counts as being at its top. */
 const MAX_TOP_OFFSET = 8;
 
+/** A phone's screenful, so that a level opens in one layout pass and not in one per two rows. */
+const FIRST_BATCH_ROW_COUNT = 10;
+/** Three rows beyond each edge. Every mounted row renders again with its messages. */
+const DRAW_DISTANCE = 200;
+
 export interface TopicListProps {
   broker: Broker;
   path: BranchPath;
@@ -48,6 +53,8 @@ export function TopicList({
     >
       <FlashList
         data={rowPaths}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={{ initialDrawBatchSize: FIRST_BATCH_ROW_COUNT }}
         keyExtractor={(rowPath) => `/${rowPath}`}
         // At the top, new rows must appear in view. Further down, they must not move the visible ones.
         maintainVisibleContentPosition={{ disabled: !isScrolled }}
