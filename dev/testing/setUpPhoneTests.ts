@@ -1,7 +1,9 @@
 // Each library's own Jest stand-in for its native side.
-require('react-native-gesture-handler/jestSetup');
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.requireActual('react-native-gesture-handler/jestSetup');
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 
 // Jest has no layout engine, so FlashList is told that its viewport is 400 × 900 and its rows are 20 high.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -12,7 +14,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // The drawer library reads this deprecated API at import, which would log a stack trace in every test file.
-Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', { value: undefined });
 
 // expo-router's test library installs Reanimated's stand-in, which lacks hooks that the reorderable list
 // calls. Reanimated itself runs under Jest.
@@ -20,5 +22,5 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 
 // Metro bundles this component's source. In its CommonJS build, the gesture callbacks are not worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );

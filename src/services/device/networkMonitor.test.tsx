@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { createNetworkMonitor } from './networkMonitor';
 
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
 test("turns off NetInfo's requests to a reachability server", () => {
