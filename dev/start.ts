@@ -9,6 +9,7 @@ import { startSampleTraffic } from './sampleBroker/startSampleTraffic';
 import { startSocketProxy } from './transport/socketProxy';
 
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+const PARENT_CHECK_INTERVAL_MS = 500;
 
 /** Runs the sample broker and the socket proxy in this process until the preview's bundler exits. */
 async function runPreview(): Promise<number> {
@@ -27,13 +28,20 @@ async function runPreview(): Promise<number> {
   );
   console.log(`Preview: ${PREVIEW_URL}`);
 
-  const bundler = spawnExpo(['start', '--port', String(PREVIEW_PORT)], ['ignore', 'inherit', 'inherit'], {
-    EXPO_PUBLIC_PREVIEW_PROFILE: values.empty ? `empty-${Date.now()}` : SAMPLE_PROFILE,
-  });
+  const bundler = spawnExpo(
+    ['start', '--localhost', '--port', String(PREVIEW_PORT)],
+    ['ignore', 'inherit', 'inherit'],
+    {
+      EXPO_PUBLIC_PREVIEW_PROFILE: values.empty ? `empty-${Date.now()}` : SAMPLE_PROFILE,
+    },
+  );
   process.on('exit', () => bundler.kill());
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => bundler.kill());
   }
+  // npm passes a signal to its shell only, and that shell may exit without passing it on.
+  const parentPid = process.ppid;
+  setInterval(() => process.ppid !== parentPid && bundler.kill(), PARENT_CHECK_INTERVAL_MS);
 
   const [exitCode] = await once(bundler, 'exit');
   return exitCode ?? 0;
