@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '../theme/ThemeContext';
 import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
@@ -6,11 +7,16 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const LABEL = 'Search topics and payloads';
+/** Below this window width, in points at the default text size, the label would be cut off. */
+const MIN_FULL_LABEL_WIDTH = 385;
+
 /** Looks like a search field, fills a `BottomBar` and opens the search screen. */
 export function SearchButton({ onPress }: { onPress: () => void }): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <Touchable feedback="highlight" onPress={onPress} style={styles.button}>
+    <Touchable aria-label={LABEL} feedback="highlight" onPress={onPress} style={styles.button}>
       <Icon name="search" />
       <AppText
         color="textSecondary"
@@ -18,7 +24,7 @@ export function SearchButton({ onPress }: { onPress: () => void }): ReactNode {
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         style={styles.label}
       >
-        Search topics and payloads
+        {width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Search' : LABEL}
       </AppText>
     </Touchable>
   );
