@@ -32,6 +32,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // With a cold cache, the first screen test also transforms every module that the routes import.
   testTimeout: 180_000,
+  // Each screen test file leaves React Native's modules behind in its worker.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,dev}/**/*.test.ts']),
     createPhoneProject('ios'),

@@ -114,5 +114,7 @@ test('connection states', async ({ page, broker, openBroker }) => {
 
   await chooseBrokerAction(page, 'Clear messages');
   await page.getByRole('button', { name: 'Clear messages', exact: true }).click();
+  await expect(page.getByText('Messages cleared')).toBeVisible();
+  await expect(page.getByText('Messages cleared')).toBeHidden();
   await captureScreen(page, 'topics-empty-failure');
 });
