@@ -17,12 +17,14 @@ export class NodeByteSocket implements ByteSocket {
   readonly tcpConnectMs: number;
 
   private readonly socket: Socket;
+  private readonly mapError: (error: Error) => SocketError;
   private failure: SocketError | undefined;
   private resumeRead: (() => void) | undefined;
   private isClosed = false;
 
   constructor(socket: Socket, handshake: Handshake, mapError: (error: Error) => SocketError) {
     this.socket = socket;
+    this.mapError = mapError;
     this.peerCertificates = handshake.peerCertificates;
     this.tcpConnectMs = handshake.tcpConnectMs;
 
@@ -53,9 +55,10 @@ export class NodeByteSocket implements ByteSocket {
     return new Promise((resolve, reject) => {
       this.socket.write(chunk, (error) => {
         // Node reports no error for a write that `destroy` cancelled.
-        if (!error && !this.isClosed) resolve();
-        else
-          reject(this.failure ?? new SocketError('connectionClosed', 'The socket closed before the write'));
+        if (this.isClosed) reject(new SocketError('connectionClosed', 'The socket closed before the write'));
+        // This callback runs before the `error` event, so `failure` may still be unset.
+        else if (error) reject(this.failure ?? this.mapError(error));
+        else resolve();
       });
     });
   }
