@@ -98,9 +98,10 @@ export class MqttConnection {
     }
 
     const message = decodePublish(packet, this.isVersion5, channel.sliceReceivedAt);
-    if (message.qos === 1) {
+    const { qos } = message;
+    if (qos === 1) {
       channel.queueAcknowledgement(PUBACK, readPublishPacketId(packet));
-    } else if (message.qos === 2) {
+    } else if (qos === 2) {
       const { unreleasedPacketIds } = this.context.session;
       const packetId = readPublishPacketId(packet);
       channel.queueAcknowledgement(PUBREC, packetId);

@@ -2,20 +2,21 @@ type Listener<Event> = (event: Event) => void;
 
 /** The listeners of one event name. */
 export class ListenerList<Event> {
-  /** Replaced on each change, so that a listener may add or remove one during `emit`. */
+  /** Replaced on each change, so that a listener may add or remove one while it runs. */
+  emit: Listener<Event> = () => undefined;
   private listeners: Listener<Event>[] = [];
 
   /** Returns the function that removes `listener`. */
   addListener(listener: Listener<Event>): () => void {
-    this.listeners = [...this.listeners, listener];
-    return () => {
-      this.listeners = this.listeners.filter((other) => other !== listener);
-    };
+    this.setListeners([...this.listeners, listener]);
+    return () => this.setListeners(this.listeners.filter((other) => other !== listener));
   }
 
-  emit(event: Event): void {
-    const { listeners } = this;
-    for (let index = 0; index < listeners.length; index += 1) listeners[index](event);
+  private setListeners(listeners: Listener<Event>[]): void {
+    this.listeners = listeners;
+    // A connection's messages have one listener, which is then called directly.
+    this.emit =
+      listeners.length === 1 ? listeners[0] : (event) => listeners.forEach((listener) => listener(event));
   }
 }
 

@@ -1,6 +1,7 @@
 import type { MessageProperties, MqttMessage, Qos } from '../../types/mqtt';
+import { decodeStrictUtf8 } from '../payloads/textEncoding';
 import type { RawPacket } from './PacketSplitter';
-import { createMalformedError, decodeUtf8, readProperties, readVariableInteger } from './publishFields';
+import { createMalformedError, readProperties, readVariableInteger } from './publishFields';
 
 /** Returns the Packet Identifier of a QoS 1 or 2 PUBLISH that `decodePublish` has accepted. */
 export function readPublishPacketId({ bytes, bodyStart }: RawPacket): number {
@@ -21,14 +22,18 @@ export function decodePublish(packet: RawPacket, isVersion5: boolean, receivedAt
   const qos = (flags >> 1) & 0b11;
   if (qos === 3) throw createMalformedError('has QoS 3');
 
+  const topicStart = bodyStart + 2;
   const topicLength = (bytes[bodyStart] << 8) | bytes[bodyStart + 1];
-  const topicEnd = bodyStart + 2 + topicLength;
+  const topicEnd = topicStart + topicLength;
   let payloadStart = qos === 0 ? topicEnd : topicEnd + 2;
   if (payloadStart > end) throw createMalformedError('ends inside its topic or packet identifier');
   if (topicLength === 0) throw createMalformedError('has an empty topic');
   if (qos > 0 && (bytes[topicEnd] | bytes[topicEnd + 1]) === 0) {
     throw createMalformedError('has packet identifier 0');
   }
+
+  const topic = decodeStrictUtf8(new Uint8Array(buffer, byteOffset + topicStart, topicLength), topicLength);
+  if (topic === undefined) throw createMalformedError('has a topic that is not valid UTF-8');
 
   let properties: MessageProperties | undefined;
   if (isVersion5) {
@@ -43,7 +48,7 @@ export function decodePublish(packet: RawPacket, isVersion5: boolean, receivedAt
 
   return {
     id: 0,
-    topic: decodeUtf8(new Uint8Array(buffer, byteOffset + bodyStart + 2, topicLength), topicLength),
+    topic,
     payload:
       skippedByteCount > 0
         ? new Uint8Array(0)

@@ -1,5 +1,5 @@
 import type { MessageProperties } from '../../types/mqtt';
-import { decodeCountedLatin1 } from '../payloads/textEncoding';
+import { decodeStrictUtf8 } from '../payloads/textEncoding';
 import { MqttError } from './MqttError';
 import type { RawPacket } from './PacketSplitter';
 
@@ -23,18 +23,6 @@ export interface Cursor {
 
 export function createMalformedError(problem: string): MqttError {
   return new MqttError('malformedPacket', `PUBLISH ${problem}`);
-}
-
-/** Runs entirely in the engine. On Hermes, `Buffer` and `TextDecoder` loop over each byte in JavaScript. */
-export function decodeUtf8(view: Uint8Array, byteCount: number): string {
-  const byteString = decodeCountedLatin1(view, byteCount);
-  const percentEncodedText = escape(byteString);
-  if (percentEncodedText.length === byteString.length) return byteString;
-  try {
-    return decodeURIComponent(percentEncodedText);
-  } catch {
-    throw createMalformedError('has a string that is not valid UTF-8');
-  }
 }
 
 function readInteger(cursor: Cursor, byteCount: number): number {
@@ -67,7 +55,9 @@ function readField(cursor: Cursor): Uint8Array {
 
 function readString(cursor: Cursor): string {
   const start = cursor.offset + 2;
-  return decodeUtf8(readField(cursor), cursor.offset - start);
+  const text = decodeStrictUtf8(readField(cursor), cursor.offset - start);
+  if (text === undefined) throw createMalformedError('has a property that is not valid UTF-8');
+  return text;
 }
 
 export function readProperties(cursor: Cursor): MessageProperties {

@@ -18,12 +18,7 @@ const { apply } = Reflect;
 
 /** Maps each byte to the character U+0000–U+00FF. */
 export function decodeLatin1(bytes: Uint8Array): string {
-  return decodeCountedLatin1(bytes, bytes.length);
-}
-
-/** For a hot path that knows `bytes.length`, which on Hermes takes a native call to read. */
-export function decodeCountedLatin1(bytes: Uint8Array, byteCount: number): string {
-  if (byteCount <= DECODE_CHUNK_BYTE_COUNT) {
+  if (bytes.length <= DECODE_CHUNK_BYTE_COUNT) {
     return apply(fromCharCode, undefined, bytes);
   }
   const chunks: string[] = [];
@@ -31,6 +26,23 @@ export function decodeCountedLatin1(bytes: Uint8Array, byteCount: number): strin
     chunks.push(decodeLatin1(bytes.subarray(offset, offset + DECODE_CHUNK_BYTE_COUNT)));
   }
   return chunks.join('');
+}
+
+/**
+ * Returns `undefined` unless `bytes` are valid UTF-8. `byteCount` is `bytes.length`, which on Hermes takes a
+ * native call to read.
+ */
+export function decodeStrictUtf8(bytes: Uint8Array, byteCount: number): string | undefined {
+  const isShort = byteCount <= DECODE_CHUNK_BYTE_COUNT;
+  const byteString: string = isShort ? apply(fromCharCode, undefined, bytes) : decodeLatin1(bytes);
+  // `escape` percent-encodes each byte above 127, and `decodeURIComponent` throws on invalid UTF-8.
+  const percentEncodedText = escape(byteString);
+  if (percentEncodedText.length === byteCount) return percentEncodedText;
+  try {
+    return decodeURIComponent(percentEncodedText);
+  } catch {
+    return undefined;
+  }
 }
 
 /**
