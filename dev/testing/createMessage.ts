@@ -1,4 +1,4 @@
-import { TopicTree } from '../../src/services/topics/TopicTree';
+import { createTopicTree } from '../../src/services/topics/TopicTree';
 import { TopicTreeReader } from '../../src/services/topics/TopicTreeReader';
 import type { MqttMessage } from '../../src/types/mqtt';
 
@@ -22,7 +22,7 @@ export function createMessage({
 
 /** Returns a reader of a tree that has received `messages` in order. A string stands for its topic. */
 export function createTopicReader(messages: (string | Parameters<typeof createMessage>[0])[]) {
-  const tree = new TopicTree();
+  const tree = createTopicTree();
   for (const message of messages) {
     tree.addMessage(createMessage(typeof message === 'string' ? { topic: message } : message));
   }

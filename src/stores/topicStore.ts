@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { TopicTree } from '../services/topics/TopicTree';
+import { createTopicTree, type TopicTree } from '../services/topics/TopicTree';
 import { TopicTreeReader } from '../services/topics/TopicTreeReader';
 import type { AppDependencies } from '../types/dependencies';
 import type { MqttMessage } from '../types/mqtt';
@@ -68,7 +68,7 @@ export function createTopicStore({
     function getOrCreateTree(brokerId: string): TopicTree {
       let tree = treesByBrokerId.get(brokerId);
       if (tree === undefined) {
-        tree = new TopicTree();
+        tree = createTopicTree();
         applyFavorites(tree, brokerId);
         treesByBrokerId.set(brokerId, tree);
       }
@@ -79,7 +79,7 @@ export function createTopicStore({
       const tree = treesByBrokerId.get(brokerId);
       const snapshot = snapshotsByBrokerId.get(brokerId);
       const pausedMessageCount =
-        tree && snapshot && tree.receivedMessageCount - snapshot.receivedMessageCount;
+        tree && snapshot && tree.getTotals().receivedMessageCount - snapshot.getTotals().receivedMessageCount;
       const visibleTree = snapshot ?? tree;
       set(({ readers, pausedMessageCounts }) => ({
         readers:
@@ -121,7 +121,7 @@ export function createTopicStore({
 
     return {
       readers: {},
-      emptyReader: new TopicTreeReader(new TopicTree()),
+      emptyReader: new TopicTreeReader(createTopicTree()),
       pausedMessageCounts: {},
 
       async load() {

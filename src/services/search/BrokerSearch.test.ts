@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createMessage, createTopicReader } from '../../../dev/testing/createMessage';
 import { parseSearchQuery } from '../payloads/searchQuery';
 import { TOPIC_LIMITS } from '../topics/limits';
-import { TopicTree } from '../topics/TopicTree';
+import { createTopicTree } from '../topics/TopicTree';
 import { TopicTreeReader } from '../topics/TopicTreeReader';
 import { BrokerSearch } from './BrokerSearch';
 import { WINDOW_BYTE_COUNT } from './payloadMatches';
@@ -107,7 +107,7 @@ test('does not report the history complete in the middle of a large payload', ()
 });
 
 test('reads a new message without reading the history again', () => {
-  const tree = new TopicTree();
+  const tree = createTopicTree();
   tree.addMessage(createMessage({ topic: 'lamp/1' }));
   const search = createSearch(new TopicTreeReader(tree), 'lamp');
   finishSearch(search);
@@ -151,7 +151,7 @@ test('agrees with a naive scan while messages arrive and are dropped', () => {
 
   fc.assert(
     fc.property(operations, operations, text, fc.boolean(), (history, traffic, queryText, matchCase) => {
-      const tree = new TopicTree({ ...TOPIC_LIMITS, maxMessagesPerTopic: 4, maxMessageCount: 90 });
+      const tree = createTopicTree({ ...TOPIC_LIMITS, maxMessagesPerTopic: 4, maxMessageCount: 90 });
       history.forEach((item) => applyOperation(tree, item));
       const search = createSearch(new TopicTreeReader(tree), queryText, { matchCase });
       for (const item of traffic) {

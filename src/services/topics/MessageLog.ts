@@ -1,165 +1,218 @@
 import TinyQueue from 'tinyqueue';
 
-import type { MessageProperties } from '../../types/mqtt';
 import type { Message } from '../../types/topics';
-import type { LogEntry, TopicNode } from './topicNode';
+import { getMessageByteCount, type TopicLimits } from './limits';
+import type { TopicNode } from './topicNode';
 
 /** Compaction waits for this many dropped entries, and for as many as are stored: amortized O(1). */
 const MIN_COMPACTION_ENTRY_COUNT = 1_024;
 
-/** A payload is skipped only in a packet of over 16 MiB, of which a topic takes at most 64 KB. */
-const MIN_SKIPPED_PAYLOAD_BYTE_COUNT = 1024 * 1024;
-
 /** Topics are evicted in ascending priority. */
 export const EVICTION_PRIORITY = { ordinary: 0, retained: 1, favorite: 2 };
 
-function getPropertiesByteCount(properties: MessageProperties): number {
-  const { contentType = '', responseTopic = '', correlationData, userProperties } = properties;
-  let byteCount = contentType.length + responseTopic.length + (correlationData?.length ?? 0);
-  userProperties?.forEach(({ key, value }) => {
-    byteCount += key.length + value.length;
-  });
-  return byteCount;
-}
-
-function createOldestFirstQueue(): TinyQueue<LogEntry> {
-  return new TinyQueue<LogEntry>(
-    [],
-    (firstEntry, secondEntry) => firstEntry.messageId - secondEntry.messageId,
-  );
+/**
+ * One broker's messages in arrival order. A dropped message leaves an empty entry until the next
+ * compaction, so dropping is O(1) and a message ID is found by binary search. `dropOldestMessage` and
+ * `hasMessage` need a `node` that has a stored message.
+ */
+export interface MessageLog {
+  /** Stores `message`, then drops the oldest messages until its topic and the log are within the limits. */
+  appendMessage(node: TopicNode, message: Message): void;
+  dropOldestMessage(node: TopicNode): void;
+  /** Returns the least recently updated topic among those of the lowest priority. */
+  findEvictableTopic(getPriority: (node: TopicNode) => number): TopicNode | undefined;
+  /** Must be called when a topic's priority falls without a new message. */
+  resetTopicEviction(): void;
+  /** Includes the entries of dropped messages. */
+  getEntryCount(): number;
+  getStoredCount(): number;
+  getLatestMessage(node: TopicNode | undefined): Message | undefined;
+  getHistory(node: TopicNode): Message[];
+  hasMessage(node: TopicNode, messageId: number): boolean;
+  getMessagesAfter(messageId: number, maxCount: number): Message[];
+  getMessagesBefore(messageId: number, maxCount: number): Message[];
+  forEachMessage(visitMessage: (node: TopicNode, message: Message) => void): void;
 }
 
 /**
- * One broker's messages in arrival order. A dropped message leaves an empty entry until the next
- * compaction, so dropping is O(1) and a message ID is found by binary search.
+ * `evictTopic` must remove a topic. It is called when the log exceeds `limits` with one message per topic.
  *
- * The log, its entries and the nodes share no property name that one function reads, because Hermes
- * caches one object shape per name and function.
+ * An entry is an index into five parallel arrays. An object per entry, with pointers from older objects,
+ * would add a fifth to the time per message, mostly in Hermes' garbage collector. The log is a closure,
+ * because Hermes updates a captured variable several times as fast as a property.
  */
-export class MessageLog {
-  storedCount = 0;
-  storedByteCount = 0;
-  entries: LogEntry[] = [];
+export function createMessageLog(limits: TopicLimits, evictTopic: () => void): MessageLog {
+  const { maxMessagesPerTopic, maxMessageCount, maxMessageBytes } = limits;
+
+  /** `undefined` once the message is dropped. */
+  let messages: (Message | undefined)[] = [];
+  let messageIds: number[] = [];
+  let nodes: TopicNode[] = [];
+  /** What each message counts toward `maxMessageBytes`. */
+  let byteCounts: number[] = [];
+  /** The next newer entry of the same topic. Meaningless for a topic's latest entry. */
+  let nextIndexes: number[] = [];
+  /** The elements from this index on are spare capacity. */
+  let entryCount = 0;
+  let storedCount = 0;
+  let storedByteCount = 0;
 
   /** Every stored entry before this index was its topic's latest when eviction passed it. */
-  private evictionIndex = 0;
-  /** Entries before `evictionIndex` whose topic has received a newer message since. */
-  private supersededEntries = createOldestFirstQueue();
-  private lastSparedId = 0;
+  let evictionIndex = 0;
+  /** Entries before `evictionIndex` whose topic has received a newer message since, oldest first. */
+  let supersededIndexes = new TinyQueue<number>();
   /** For each priority, no topic of that priority or a lower one has its latest entry before the index. */
-  private topicEvictionIndexes = [0, 0, 0];
+  const topicEvictionIndexes = [0, 0, 0];
 
-  appendMessage(node: TopicNode, message: Message): LogEntry {
-    const { id, size, properties } = message;
-    // On Hermes, a typed array's `length` is a native call. Only a skipped payload is shorter than `size`.
-    const payloadByteCount = size < MIN_SKIPPED_PAYLOAD_BYTE_COUNT ? size : message.payload.length;
-    const byteCount = payloadByteCount + (properties === undefined ? 0 : getPropertiesByteCount(properties));
-    const entry: LogEntry = { messageId: id, node, message, byteCount, nextEntry: undefined };
-    const previousEntry = node.latestEntry;
-    if (previousEntry === undefined) {
-      node.oldestEntry = entry;
-    } else {
-      previousEntry.nextEntry = entry;
-      if (previousEntry.messageId <= this.lastSparedId) this.supersededEntries.push(previousEntry);
-    }
-    node.latestEntry = entry;
-    node.storedMessageCount += 1;
-    // On Hermes, `push` is a native call and costs more.
-    this.entries[this.entries.length] = entry;
-    this.storedCount += 1;
-    this.storedByteCount += byteCount;
-    return entry;
+  /** On Hermes, overwriting an element is four times as fast as appending one, and `concat` costs little. */
+  function doubleCapacity(): void {
+    messages = messages.concat(messages).fill(undefined, entryCount);
+    messageIds = messageIds.concat(messageIds);
+    nodes = nodes.concat(nodes);
+    byteCounts = byteCounts.concat(byteCounts);
+    nextIndexes = nextIndexes.concat(nextIndexes);
   }
 
-  dropOldestMessage(node: TopicNode): void {
-    const entry = node.oldestEntry;
-    if (entry?.message === undefined) return;
-    node.oldestEntry = entry.nextEntry;
-    if (entry.nextEntry === undefined) node.latestEntry = undefined;
-    node.storedMessageCount -= 1;
-    entry.message = undefined;
-    entry.nextEntry = undefined;
-    this.storedCount -= 1;
-    this.storedByteCount -= entry.byteCount;
+  function appendMessage(node: TopicNode, message: Message): void {
+    if (entryCount === messages.length) doubleCapacity();
+    const index = entryCount++;
+    const byteCount = getMessageByteCount(message);
+    messages[index] = message;
+    messageIds[index] = message.id;
+    nodes[index] = node;
+    byteCounts[index] = byteCount;
+    nextIndexes[index] = index;
+    storedCount += 1;
+    storedByteCount += byteCount;
 
-    const droppedCount = this.entries.length - this.storedCount;
-    if (droppedCount > this.storedCount && droppedCount >= MIN_COMPACTION_ENTRY_COUNT) this.compactEntries();
+    const topicMessageCount = ++node.storedMessageCount;
+    if (topicMessageCount === 1) {
+      node.oldestIndex = index;
+    } else {
+      const previousIndex = node.latestIndex;
+      nextIndexes[previousIndex] = index;
+      if (previousIndex < evictionIndex) supersededIndexes.push(previousIndex);
+    }
+    node.latestIndex = index;
+
+    if (topicMessageCount > maxMessagesPerTopic) dropOldestMessage(node);
+    while (storedCount > maxMessageCount || storedByteCount > maxMessageBytes) {
+      if (!evictOldestMessage()) evictTopic();
+    }
+  }
+
+  function dropOldestMessage(node: TopicNode): void {
+    const index = node.oldestIndex;
+    node.oldestIndex = nextIndexes[index];
+    node.storedMessageCount -= 1;
+    messages[index] = undefined;
+    storedCount -= 1;
+    storedByteCount -= byteCounts[index];
+
+    const droppedCount = entryCount - storedCount;
+    if (droppedCount > storedCount && droppedCount >= MIN_COMPACTION_ENTRY_COUNT) compactEntries();
   }
 
   /** Drops the oldest message that is not its topic's latest. Returns false when there is none. */
-  evictOldestMessage(): boolean {
-    while (this.supersededEntries.length > 0) {
-      const entry = this.supersededEntries.pop();
-      if (entry?.message !== undefined) {
-        this.dropOldestMessage(entry.node);
+  function evictOldestMessage(): boolean {
+    for (;;) {
+      if (supersededIndexes.length === 0 && evictionIndex === entryCount) return false;
+      const index = supersededIndexes.length === 0 ? evictionIndex++ : (supersededIndexes.pop() as number);
+      const node = nodes[index];
+      if (node.storedMessageCount > 1 && index === node.oldestIndex) {
+        dropOldestMessage(node);
         return true;
       }
     }
-    const { entries } = this;
-    for (let entry = entries[this.evictionIndex]; entry !== undefined; entry = entries[this.evictionIndex]) {
-      this.evictionIndex += 1;
-      if (entry.nextEntry !== undefined) {
-        this.dropOldestMessage(entry.node);
-        return true;
-      }
-      this.lastSparedId = entry.messageId;
-    }
-    return false;
   }
 
-  /** Returns the least recently updated topic among those of the lowest priority. */
-  findEvictableTopic(getPriority: (node: TopicNode) => number): TopicNode | undefined {
-    const { entries, topicEvictionIndexes: indexes } = this;
-    for (let priority = 0; priority < indexes.length; priority += 1) {
-      for (; indexes[priority] < entries.length; indexes[priority] += 1) {
-        const entry = entries[indexes[priority]];
-        if (entry === entry.node.latestEntry && getPriority(entry.node) <= priority) return entry.node;
+  function findEvictableTopic(getPriority: (node: TopicNode) => number): TopicNode | undefined {
+    for (let priority = 0; priority < topicEvictionIndexes.length; priority += 1) {
+      for (; topicEvictionIndexes[priority] < entryCount; topicEvictionIndexes[priority] += 1) {
+        const index = topicEvictionIndexes[priority];
+        const node = nodes[index];
+        const isLatest = messages[index] !== undefined && index === node.latestIndex;
+        if (isLatest && getPriority(node) <= priority) return node;
       }
     }
     return undefined;
   }
 
-  /** Must be called when a topic's priority falls without a new message. */
-  resetTopicEviction(): void {
-    this.topicEvictionIndexes.fill(0);
+  function resetTopicEviction(): void {
+    topicEvictionIndexes.fill(0);
   }
 
-  getMessagesAfter(messageId: number, maxCount: number): Message[] {
-    return this.collectMessages(this.findEntryIndex(messageId + 1), 1, maxCount);
-  }
-
-  getMessagesBefore(messageId: number, maxCount: number): Message[] {
-    return this.collectMessages(this.findEntryIndex(messageId) - 1, -1, maxCount);
-  }
-
-  private collectMessages(startIndex: number, step: 1 | -1, maxCount: number): Message[] {
-    const { entries } = this;
-    const messages: Message[] = [];
-    for (let index = startIndex; index >= 0 && index < entries.length; index += step) {
-      if (messages.length >= maxCount) break;
-      const { message } = entries[index];
-      if (message !== undefined) messages.push(message);
+  /** Moves the stored entries to the front, and links each topic's entries again. */
+  function compactEntries(): void {
+    let newIndex = 0;
+    for (let index = 0; index < entryCount; index += 1) {
+      if (messages[index] === undefined) continue;
+      const node = nodes[index];
+      messages[newIndex] = messages[index];
+      messageIds[newIndex] = messageIds[index];
+      nodes[newIndex] = node;
+      byteCounts[newIndex] = byteCounts[index];
+      if (index === node.oldestIndex) node.oldestIndex = newIndex;
+      else nextIndexes[node.latestIndex] = newIndex;
+      node.latestIndex = newIndex++;
     }
-    return messages;
+    entryCount = storedCount;
+    for (const column of [messages, messageIds, nodes, byteCounts, nextIndexes]) column.length = entryCount;
+    evictionIndex = 0;
+    supersededIndexes = new TinyQueue();
+    resetTopicEviction();
   }
 
   /** Returns the index of the first entry with an ID of at least `messageId`. */
-  private findEntryIndex(messageId: number): number {
+  function findEntryIndex(messageId: number): number {
     let lowIndex = 0;
-    let highIndex = this.entries.length;
+    let highIndex = entryCount;
     while (lowIndex < highIndex) {
       const middleIndex = (lowIndex + highIndex) >>> 1;
-      if (this.entries[middleIndex].messageId < messageId) lowIndex = middleIndex + 1;
+      if (messageIds[middleIndex] < messageId) lowIndex = middleIndex + 1;
       else highIndex = middleIndex;
     }
     return lowIndex;
   }
 
-  private compactEntries(): void {
-    this.entries = this.entries.filter((entry) => entry.message !== undefined);
-    this.evictionIndex = 0;
-    this.lastSparedId = 0;
-    this.supersededEntries = createOldestFirstQueue();
-    this.resetTopicEviction();
+  function collectMessages(startIndex: number, step: 1 | -1, maxCount: number): Message[] {
+    const collectedMessages: Message[] = [];
+    for (let index = startIndex; index >= 0 && index < entryCount; index += step) {
+      if (collectedMessages.length >= maxCount) break;
+      const message = messages[index];
+      if (message !== undefined) collectedMessages.push(message);
+    }
+    return collectedMessages;
   }
+
+  return {
+    appendMessage,
+    dropOldestMessage,
+    findEvictableTopic,
+    resetTopicEviction,
+    getEntryCount: () => entryCount,
+    getStoredCount: () => storedCount,
+    getLatestMessage: (node) => (node?.storedMessageCount ? messages[node.latestIndex] : undefined),
+    getMessagesAfter: (messageId, maxCount) => collectMessages(findEntryIndex(messageId + 1), 1, maxCount),
+    getMessagesBefore: (messageId, maxCount) => collectMessages(findEntryIndex(messageId) - 1, -1, maxCount),
+
+    // A topic's messages are dropped oldest first, so the stored ones are one range of IDs.
+    hasMessage: ({ oldestIndex, latestIndex }, messageId) =>
+      messageId >= messageIds[oldestIndex] && messageId <= messageIds[latestIndex],
+
+    getHistory({ oldestIndex, storedMessageCount }) {
+      const history: Message[] = [];
+      for (let index = oldestIndex; history.length < storedMessageCount; index = nextIndexes[index]) {
+        history.push(messages[index] as Message);
+      }
+      return history;
+    },
+
+    forEachMessage(visitMessage) {
+      for (let index = 0; index < entryCount; index += 1) {
+        const message = messages[index];
+        if (message !== undefined) visitMessage(nodes[index], message);
+      }
+    },
+  };
 }

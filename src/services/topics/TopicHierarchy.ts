@@ -1,6 +1,13 @@
 import type { BranchPath, TopicSortOrder } from '../../types/topics';
 import { NameOrder } from './NameOrder';
-import { createTopicNode, getLatestBranchMessage, type TopicNode } from './topicNode';
+import {
+  createTopicNode,
+  getBranchMessageCount,
+  getBranchTopicCount,
+  getLatestBranchNode,
+  getRecency,
+  type TopicNode,
+} from './topicNode';
 import { findLevelEnd, isInBranch } from './topicPaths';
 
 /** Returns the levels that `firstPath` and `secondPath` share, given that they share those up to `sharedEnd`. */
@@ -17,7 +24,7 @@ function getSharedPath(firstPath: string, secondPath: string, sharedEnd: number)
 
 function getRankScore(node: TopicNode | undefined, sortOrder: TopicSortOrder): number {
   if (node === undefined) return 0;
-  return sortOrder === 'busiest' ? node.branchMessageCount : (getLatestBranchMessage(node)?.id ?? 0);
+  return sortOrder === 'busiest' ? getBranchMessageCount(node) : getRecency(getLatestBranchNode(node));
 }
 
 /**
@@ -40,26 +47,30 @@ export class TopicHierarchy {
   /** Returns the node at exactly `path`, and creates it if needed. */
   insertNode(path: string): TopicNode {
     let parent = this.root;
-    for (;;) {
-      const childKey = this.getChildKey(parent, path);
+    let levelStart = 0;
+    while (levelStart <= path.length) {
+      const levelEnd = findLevelEnd(path, levelStart);
+      const childKey = path.slice(levelStart, levelEnd);
       let child = parent.children?.get(childKey);
       if (child === undefined) {
         child = createTopicNode(path);
         this.attachChild(parent, childKey, child);
         parent.nameOrder?.addSegment(childKey);
-      } else if (!isInBranch(path, child.path)) {
-        const sharedEnd = this.getChildLevelStart(parent) + childKey.length;
-        child = this.insertFork(parent, childKey, child, getSharedPath(path, child.path, sharedEnd));
+        return child;
       }
-      if (child.path.length === path.length) return child;
+      if (child.path.length > levelEnd && !isInBranch(path, child.path)) {
+        child = this.insertFork(parent, childKey, child, getSharedPath(path, child.path, levelEnd));
+      }
       parent = child;
+      levelStart = child.path.length + 1;
     }
+    return parent;
   }
 
   /** Removes `emptyNode`, which has no message, and then its parent, unless they are forks. */
   pruneNode(emptyNode: TopicNode): void {
     let node = emptyNode;
-    while (node.parent !== undefined && node.latestEntry === undefined && (node.children?.size ?? 0) < 2) {
+    while (node.parent !== undefined && node.storedMessageCount === 0 && (node.children?.size ?? 0) < 2) {
       const { parent } = node;
       const childKey = this.getChildKey(parent, node.path);
       const onlyChild = node.children?.values().next().value;
@@ -98,9 +109,9 @@ export class TopicHierarchy {
 
   private insertFork(parent: TopicNode, childKey: string, child: TopicNode, forkPath: string): TopicNode {
     const fork = createTopicNode(forkPath);
-    fork.branchTopicCount = child.branchTopicCount;
-    fork.branchMessageCount = child.branchMessageCount;
-    fork.latestBranchEntry = child.latestBranchEntry;
+    fork.descendantTopicCount = getBranchTopicCount(child);
+    fork.descendantMessageCount = getBranchMessageCount(child);
+    fork.latestDescendant = getLatestBranchNode(child);
     this.attachChild(parent, childKey, fork);
     this.attachChild(fork, this.getChildKey(fork, child.path), child);
     return fork;

@@ -1,9 +1,9 @@
 import { createMessage } from '../../../dev/testing/createMessage';
-import { TopicTree } from './TopicTree';
+import { createTopicTree } from './TopicTree';
 import { TopicTreeReader } from './TopicTreeReader';
 
 test("stores the decoder's message without a copy", () => {
-  const tree = new TopicTree();
+  const tree = createTopicTree();
   const message = createMessage({ id: 0 });
 
   tree.addMessage(message);
@@ -12,7 +12,7 @@ test("stores the decoder's message without a copy", () => {
 });
 
 test('gives a message that is added twice two IDs', () => {
-  const tree = new TopicTree();
+  const tree = createTopicTree();
   const message = createMessage({ id: 0 });
 
   tree.addMessage(message);

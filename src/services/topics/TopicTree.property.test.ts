@@ -4,7 +4,7 @@ import { createMessage } from '../../../dev/testing/createMessage';
 import type { BranchPath, TopicReader } from '../../types/topics';
 import { TOPIC_LIMITS } from './limits';
 import { getParentPath, isInBranch } from './topicPaths';
-import { TopicTree } from './TopicTree';
+import { createTopicTree, type TopicTree } from './TopicTree';
 import { TopicTreeReader } from './TopicTreeReader';
 
 const LIMITS = { ...TOPIC_LIMITS, maxMessagesPerTopic: 3, maxMessageCount: 12 };
@@ -109,7 +109,7 @@ test.each([
   { name: 'runs that compact the log', minLength: 2_500, numRuns: 2 },
 ])('agrees with a naive model after every operation in $name', ({ minLength, numRuns }) => {
   const property = fc.property(createOperationsArbitrary(minLength), (operations) => {
-    const tree = new TopicTree(LIMITS);
+    const tree = createTopicTree(LIMITS);
     const history = new NaiveHistory();
     for (const operation of operations) {
       applyOperation(tree, history, operation);
@@ -124,7 +124,7 @@ test.each([
 
 test('pages through the log from any message ID', () => {
   const property = fc.property(createOperationsArbitrary(40), fc.nat(80), (operations, messageId) => {
-    const tree = new TopicTree(LIMITS);
+    const tree = createTopicTree(LIMITS);
     const history = new NaiveHistory();
     operations.forEach((operation) => applyOperation(tree, history, operation));
     const reader = new TopicTreeReader(tree);
@@ -148,7 +148,7 @@ test('a snapshot equals the tree as it was, whatever arrives later', () => {
     createOperationsArbitrary(20),
     createOperationsArbitrary(20),
     (before, after) => {
-      const tree = new TopicTree(LIMITS);
+      const tree = createTopicTree(LIMITS);
       const history = new NaiveHistory();
       before.forEach((operation) => applyOperation(tree, history, operation));
       const expectedTree = describeExpectedTree(history);

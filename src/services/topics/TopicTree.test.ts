@@ -1,10 +1,10 @@
 import { createMessage, createTopicReader } from '../../../dev/testing/createMessage';
 import { decodeText } from '../payloads/textEncoding';
-import { TopicTree } from './TopicTree';
+import { createTopicTree } from './TopicTree';
 import { TopicTreeReader } from './TopicTreeReader';
 
 function createTree(topics: string[] = []) {
-  const tree = new TopicTree();
+  const tree = createTopicTree();
   topics.forEach((topic) => tree.addMessage(createMessage({ topic })));
   return { tree, reader: new TopicTreeReader(tree) };
 }

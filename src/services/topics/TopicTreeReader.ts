@@ -1,5 +1,10 @@
 import type { BranchPath, Message, TopicReader, TopicSortOrder, TopicSummary } from '../../types/topics';
-import { collectTopicNodes, getLatestBranchMessage } from './topicNode';
+import {
+  collectTopicNodes,
+  getBranchMessageCount,
+  getBranchTopicCount,
+  getLatestBranchNode,
+} from './topicNode';
 import { getLastSegment, getParentPath } from './topicPaths';
 import type { TopicTree } from './TopicTree';
 
@@ -13,11 +18,12 @@ export class TopicTreeReader implements TopicReader {
   private readonly journalPosition: number;
 
   constructor(private readonly tree: TopicTree) {
+    const totals = tree.getTotals();
     this.topicCount = tree.nodesByTopic.size;
-    this.storedMessageCount = tree.log.storedCount;
-    this.receivedMessageCount = tree.receivedMessageCount;
-    this.receivedByteCount = tree.receivedByteCount;
-    this.droppedTopicCount = tree.droppedTopicCount;
+    this.storedMessageCount = tree.log.getStoredCount();
+    this.receivedMessageCount = totals.receivedMessageCount;
+    this.receivedByteCount = totals.receivedByteCount;
+    this.droppedTopicCount = totals.droppedTopicCount;
     this.journalPosition = tree.journal.position;
   }
 
@@ -25,16 +31,15 @@ export class TopicTreeReader implements TopicReader {
     const node = this.tree.nodesByTopic.get(path) ?? this.tree.hierarchy.findNode(path);
     if (node === undefined) return undefined;
     const hasOwnNode = node.path.length === path.length;
-    const latestMessage = hasOwnNode ? node.latestEntry?.message : undefined;
     return {
       path,
       segment: getLastSegment(path),
       childCount: hasOwnNode ? (node.children?.size ?? 0) : 1,
-      descendantTopicCount: node.branchTopicCount - (latestMessage === undefined ? 0 : 1),
+      descendantTopicCount: hasOwnNode ? node.descendantTopicCount : getBranchTopicCount(node),
       messageCount: hasOwnNode ? node.messageCount : 0,
-      branchMessageCount: node.branchMessageCount,
-      latestMessage,
-      latestBranchMessage: getLatestBranchMessage(node),
+      branchMessageCount: getBranchMessageCount(node),
+      latestMessage: hasOwnNode ? this.tree.log.getLatestMessage(node) : undefined,
+      latestBranchMessage: this.tree.log.getLatestMessage(getLatestBranchNode(node)),
     };
   }
 
@@ -64,14 +69,12 @@ export class TopicTreeReader implements TopicReader {
   }
 
   getLatestMessage(topic: string): Message | undefined {
-    return this.tree.nodesByTopic.get(topic)?.latestEntry?.message;
+    return this.tree.log.getLatestMessage(this.tree.nodesByTopic.get(topic));
   }
 
   getHistory(topic: string): Message[] {
-    const messages: Message[] = [];
-    let entry = this.tree.nodesByTopic.get(topic)?.oldestEntry;
-    for (; entry?.message !== undefined; entry = entry.nextEntry) messages.push(entry.message);
-    return messages;
+    const node = this.tree.nodesByTopic.get(topic);
+    return node === undefined ? [] : this.tree.log.getHistory(node);
   }
 
   getMessagesAfter(messageId: number, maxCount: number): Message[] {
@@ -83,13 +86,7 @@ export class TopicTreeReader implements TopicReader {
   }
 
   hasMessage({ topic, id }: Pick<Message, 'topic' | 'id'>): boolean {
-    // A topic's messages are dropped oldest first, so the stored ones are one range of IDs.
-    const { oldestEntry, latestEntry } = this.tree.nodesByTopic.get(topic) ?? {};
-    return (
-      oldestEntry !== undefined &&
-      latestEntry !== undefined &&
-      id >= oldestEntry.messageId &&
-      id <= latestEntry.messageId
-    );
+    const node = this.tree.nodesByTopic.get(topic);
+    return node !== undefined && this.tree.log.hasMessage(node, id);
   }
 }

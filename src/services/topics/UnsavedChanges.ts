@@ -1,10 +1,13 @@
 import type { TopicChangeBatch, TopicRecord } from '../../types/topics';
+import type { MessageLog } from './MessageLog';
 import type { TopicNode } from './topicNode';
 
 /** The topics whose row in the message database is out of date, longest waiting first. */
 export class UnsavedChanges {
   private readonly changedNodes = new Set<TopicNode>();
   readonly removedTopics = new Set<string>();
+
+  constructor(private readonly log: MessageLog) {}
 
   get isEmpty(): boolean {
     return this.changedNodes.size === 0 && this.removedTopics.size === 0;
@@ -34,7 +37,7 @@ export class UnsavedChanges {
       this.changedNodes.delete(node);
       node.hasUnsavedChange = false;
       node.isInDatabase = true;
-      const latestMessage = node.latestEntry?.message;
+      const latestMessage = this.log.getLatestMessage(node);
       if (latestMessage === undefined) continue;
       records.push({ latestMessage, messageCount: node.messageCount, isRetained: node.isRetained });
       byteCount += latestMessage.payload.length;

@@ -1,13 +1,13 @@
 import { createMessage } from '../../../dev/testing/createMessage';
 import { decodeText } from '../payloads/textEncoding';
 import { TOPIC_LIMITS, type TopicLimits } from './limits';
-import { TopicTree } from './TopicTree';
+import { createTopicTree } from './TopicTree';
 import { TopicTreeReader } from './TopicTreeReader';
 
 const MEBIBYTE = 1024 * 1024;
 
 function createTree(limits: Partial<TopicLimits> = {}) {
-  const tree = new TopicTree({ ...TOPIC_LIMITS, ...limits });
+  const tree = createTopicTree({ ...TOPIC_LIMITS, ...limits });
   return {
     tree,
     addTopics: (...topics: string[]) => topics.forEach((topic) => tree.addMessage(createMessage({ topic }))),
@@ -135,5 +135,5 @@ test('keeps the log within twice the stored messages', () => {
 
   for (let index = 0; index < 100_000; index += 1) addTopics(`sensor/${index}`);
 
-  expect(tree.log.entries.length).toBeLessThanOrEqual(4_001);
+  expect(tree.log.getEntryCount()).toBeLessThanOrEqual(4_001);
 });

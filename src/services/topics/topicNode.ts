@@ -1,17 +1,4 @@
-import type { Message } from '../../types/topics';
 import type { NameOrder } from './NameOrder';
-
-/** A message's position in the broker's log and in its topic's history. */
-export interface LogEntry {
-  readonly messageId: number;
-  readonly node: TopicNode;
-  /** `undefined` once the message is dropped. */
-  message: Message | undefined;
-  /** What the message counts toward the byte limit. Kept here so that a drop does not load the message. */
-  readonly byteCount: number;
-  /** The next newer entry of the same topic. */
-  nextEntry: LogEntry | undefined;
-}
 
 /** A topic, or a level at which topics diverge. The levels in between have no node. */
 export interface TopicNode {
@@ -22,9 +9,11 @@ export interface TopicNode {
   /** Created when the children are first listed. */
   nameOrder: NameOrder | undefined;
 
-  oldestEntry: LogEntry | undefined;
-  latestEntry: LogEntry | undefined;
+  /** Zero for a node that is not a topic. Its two indexes into the message log are then meaningless. */
   storedMessageCount: number;
+  oldestIndex: number;
+  latestIndex: number;
+  /** Includes dropped messages. */
   messageCount: number;
   isRetained: boolean;
   /** The number of the connection that last delivered a message on this topic. */
@@ -32,31 +21,31 @@ export interface TopicNode {
   hasUnsavedChange: boolean;
   isInDatabase: boolean;
 
-  /** The branch totals include the node's own topic. */
-  branchTopicCount: number;
-  branchMessageCount: number;
-  /** Stale once its message is dropped. Read it through `getLatestBranchMessage`. */
-  latestBranchEntry: LogEntry | undefined;
+  /** The descendant totals exclude the node's own topic. The root keeps none. */
+  descendantTopicCount: number;
+  descendantMessageCount: number;
+  /** Has the newest message below this node, unless it was removed. Read it through `getLatestBranchNode`. */
+  latestDescendant: TopicNode | undefined;
 }
 
-/** Hermes stores an object's first five properties inline, so those of the hot path come first. */
+/** Hermes creates an object faster when its constant properties come first. */
 export function createTopicNode(path: string): TopicNode {
   return {
-    parent: undefined,
-    branchMessageCount: 0,
-    latestBranchEntry: undefined,
-    oldestEntry: undefined,
-    latestEntry: undefined,
-    path,
-    children: undefined,
-    nameOrder: undefined,
     storedMessageCount: 0,
+    oldestIndex: 0,
+    latestIndex: 0,
     messageCount: 0,
-    isRetained: false,
+    descendantMessageCount: 0,
+    descendantTopicCount: 0,
     lastConnectionNumber: 0,
+    isRetained: false,
     hasUnsavedChange: false,
     isInDatabase: false,
-    branchTopicCount: 0,
+    path,
+    parent: undefined,
+    latestDescendant: undefined,
+    children: undefined,
+    nameOrder: undefined,
   };
 }
 
@@ -65,20 +54,35 @@ export function collectTopicNodes(branchNode: TopicNode): TopicNode[] {
   const topicNodes: TopicNode[] = [];
   const pendingNodes = [branchNode];
   for (let node = pendingNodes.pop(); node !== undefined; node = pendingNodes.pop()) {
-    if (node.latestEntry !== undefined) topicNodes.push(node);
+    if (node.storedMessageCount > 0) topicNodes.push(node);
     node.children?.forEach((child) => pendingNodes.push(child));
   }
   return topicNodes;
 }
 
-export function getLatestBranchMessage(branchNode: TopicNode): Message | undefined {
-  if (branchNode.latestBranchEntry?.message === undefined) {
-    let newestEntry: LogEntry | undefined;
-    for (const { latestEntry } of collectTopicNodes(branchNode)) {
-      if (latestEntry !== undefined && latestEntry.messageId > (newestEntry?.messageId ?? 0))
-        newestEntry = latestEntry;
-    }
-    branchNode.latestBranchEntry = newestEntry;
+/** A branch is a node's own topic and its descendants. */
+export function getBranchTopicCount(node: TopicNode): number {
+  return node.descendantTopicCount + (node.storedMessageCount > 0 ? 1 : 0);
+}
+
+export function getBranchMessageCount(node: TopicNode): number {
+  return node.descendantMessageCount + node.messageCount;
+}
+
+/** Returns a number that is greater for a newer latest message, and zero without one. */
+export function getRecency(node: TopicNode | undefined): number {
+  return node?.storedMessageCount ? node.latestIndex + 1 : 0;
+}
+
+function getNewerNode(first: TopicNode | undefined, second: TopicNode): TopicNode | undefined {
+  return getRecency(second) > getRecency(first) ? second : first;
+}
+
+/** Returns the node with the newest message, at `node` or below it. */
+export function getLatestBranchNode(node: TopicNode): TopicNode | undefined {
+  if (node.latestDescendant?.storedMessageCount === 0) {
+    const descendants = collectTopicNodes(node).filter((topicNode) => topicNode !== node);
+    node.latestDescendant = descendants.reduce(getNewerNode, undefined);
   }
-  return branchNode.latestBranchEntry?.message;
+  return getNewerNode(node.latestDescendant, node);
 }

@@ -5,7 +5,7 @@ import { createBrokerSettings } from '../../../dev/testing/createBrokerSettings'
 import { buildConnectOptions } from '../../../src/services/mqtt/buildConnectOptions';
 import { createMqttClient } from '../../../src/services/mqtt/createMqttClient';
 import { toConnectionFailure } from '../../../src/services/mqtt/MqttError';
-import { TopicTree } from '../../../src/services/topics/TopicTree';
+import { createTopicTree } from '../../../src/services/topics/TopicTree';
 import { TopicTreeReader } from '../../../src/services/topics/TopicTreeReader';
 import type { MessageProperties } from '../../../src/types/mqtt';
 
@@ -19,7 +19,7 @@ export interface SessionInput {
 export default async function runSession({ chunks, outgoingMessage }: SessionInput) {
   const socket = new ReplaySocket('5', false);
   const client = createMqttClient(async () => socket);
-  const tree = new TopicTree();
+  const tree = createTopicTree();
   client.on('message', (message) => tree.addMessage(message));
   const failure = new Promise((resolve) => client.on('error', resolve));
   await client.connect(
