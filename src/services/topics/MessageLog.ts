@@ -85,20 +85,26 @@ export function createMessageLog(limits: TopicLimits, evictTopic: () => void): M
     storedCount += 1;
     storedByteCount += byteCount;
 
+    const previousIndex = node.latestIndex;
     const topicMessageCount = ++node.storedMessageCount;
+    node.latestIndex = index;
     if (topicMessageCount === 1) {
       node.oldestIndex = index;
     } else {
-      const previousIndex = node.latestIndex;
       nextIndexes[previousIndex] = index;
-      if (previousIndex < evictionIndex) supersededIndexes.push(previousIndex);
+      if (previousIndex < evictionIndex) supersedeEntry(node, previousIndex);
     }
-    node.latestIndex = index;
 
-    if (topicMessageCount > maxMessagesPerTopic) dropOldestMessage(node);
+    if (node.storedMessageCount > maxMessagesPerTopic) dropOldestMessage(node);
     while (storedCount > maxMessageCount || storedByteCount > maxMessageBytes) {
       if (!evictOldestMessage()) evictTopic();
     }
+  }
+
+  function supersedeEntry(node: TopicNode, index: number): void {
+    // With about as many topics as messages, the queue would return each entry at once.
+    if (storedCount > maxMessageCount && supersededIndexes.length === 0) dropOldestMessage(node);
+    else supersededIndexes.push(index);
   }
 
   function dropOldestMessage(node: TopicNode): void {

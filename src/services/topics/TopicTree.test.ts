@@ -174,6 +174,14 @@ describe('topic changes', () => {
     expect(new TopicTreeReader(tree).getTopicChanges(reader)).toEqual(['c', 'a']);
   });
 
+  test('lists a recent change after more changes than it keeps', () => {
+    const { tree, reader } = createTree(Array.from({ length: 10_000 }, (_, index) => String(index)));
+
+    tree.addMessage(createMessage({ topic: 'new' }));
+
+    expect(new TopicTreeReader(tree).getTopicChanges(reader)).toEqual(['new']);
+  });
+
   test('asks for a rescan after more changes than it keeps', () => {
     const { tree, reader } = createTree();
 

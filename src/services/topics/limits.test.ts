@@ -83,6 +83,16 @@ test('drops a spared message once its topic has a newer one', () => {
   expect(getStoredTopics()).toEqual(['a', 'a', 'quiet']);
 });
 
+test('drops spared messages oldest first when the log fills up again', () => {
+  const { tree, addTopics, getStoredTopics } = createTree({ maxMessageCount: 4 });
+  addTopics('first', 'second', 'a', 'a', 'a');
+  tree.removeTopic('a');
+
+  addTopics('second', 'first', 'b');
+
+  expect(getStoredTopics()).toEqual(['second', 'second', 'first', 'b']);
+});
+
 test('drops and counts the least recently updated topic when only latest messages remain', () => {
   const { addTopics, getReader, getStoredTopics } = createTree({ maxMessageCount: 2 });
 
