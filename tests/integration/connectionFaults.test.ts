@@ -4,6 +4,7 @@ import { setImmediate as waitForNextTask, setTimeout as waitForMs } from 'node:t
 import { generate } from 'mqtt-packet';
 
 import { startBroker } from '../../dev/sampleBroker/startBroker';
+import { measureArrayBufferBytes } from '../../dev/testing/measureArrayBufferBytes';
 import { setUpRealConnections } from '../../dev/testing/mqtt/connectionFixture';
 import { setUpTestClients } from '../../dev/testing/mqtt/createTestClient';
 import { startRawBroker, startRelay } from '../../dev/testing/mqtt/loopbackBrokers';
@@ -155,6 +156,16 @@ describe('traffic faster than the app can take', () => {
     const { getReader } = await startFlood();
 
     expect(getReader().storedMessageCount).toBe(TOPIC_LIMITS.maxMessageCount);
+  });
+
+  test('takes no more memory as it goes on', async () => {
+    const { getReader } = await startFlood();
+    const earlyByteCount = await measureArrayBufferBytes();
+    const earlyMessageCount = getReader().receivedMessageCount;
+
+    await waitUntil(() => getReader().receivedMessageCount > earlyMessageCount + 200_000);
+
+    expect(await measureArrayBufferBytes()).toBeLessThan(earlyByteCount + 10 * MEBIBYTE);
   });
 
   test('still answers Disconnect', async () => {
