@@ -16,8 +16,7 @@ export function createPreviewDependencies(): AppDependencies {
 
   return {
     ...storage,
-    keyValueStore:
-      profile === SAMPLE_PROFILE ? seedSampleBroker(storage.keyValueStore) : storage.keyValueStore,
+    keyValueStore: profile === SAMPLE_PROFILE ? seedSampleBroker(storage) : storage.keyValueStore,
     openSocket: createProxySocketOpener(proxyUrl),
     createMqttClient,
     networkMonitor: createBrowserNetworkMonitor(),

@@ -1,11 +1,14 @@
 import { createBrokerRepository } from '../../src/database/brokerRepository';
 import { DEFAULT_BROKER_SETTINGS } from '../../src/services/brokers/defaultSettings';
+import { createId } from '../../src/services/identifiers';
 import { createBroker } from '../../src/stores/brokerStore';
-import type { KeyValueStore } from '../../src/types/dependencies';
+import type { AppDependencies, KeyValueStore } from '../../src/types/dependencies';
 import { SAMPLE_BROKER_PORTS } from '../ports';
 
-async function addSampleBroker(keyValueStore: KeyValueStore): Promise<void> {
-  const repository = createBrokerRepository(keyValueStore);
+type Storage = Pick<AppDependencies, 'keyValueStore' | 'secretStore'>;
+
+async function addSampleBroker(storage: Storage): Promise<void> {
+  const repository = createBrokerRepository(storage, createId);
   if ((await repository.load()) === undefined) {
     const settings = {
       ...DEFAULT_BROKER_SETTINGS,
@@ -19,7 +22,8 @@ async function addSampleBroker(keyValueStore: KeyValueStore): Promise<void> {
 }
 
 /** Returns a store whose reads wait until a first launch has been given the sample broker. */
-export function seedSampleBroker(keyValueStore: KeyValueStore): KeyValueStore {
-  const seeding = Promise.allSettled([addSampleBroker(keyValueStore)]);
+export function seedSampleBroker(storage: Storage): KeyValueStore {
+  const { keyValueStore } = storage;
+  const seeding = Promise.allSettled([addSampleBroker(storage)]);
   return { ...keyValueStore, getItem: (key) => seeding.then(() => keyValueStore.getItem(key)) };
 }

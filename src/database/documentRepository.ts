@@ -16,6 +16,8 @@ interface DocumentOptions<Value> {
   keyValueStore: KeyValueStore;
   key: string;
   version: number;
+  /** The oldest version that `schema` also reads. */
+  oldestVersion?: number;
   schema: z.ZodType<Value>;
 }
 
@@ -24,9 +26,10 @@ export function createDocumentRepository<Value>({
   keyValueStore,
   key,
   version,
+  oldestVersion = version,
   schema,
 }: DocumentOptions<Value>): DocumentRepository<Value> {
-  const documentSchema = z.object({ version: z.literal(version), data: schema });
+  const documentSchema = z.object({ version: z.number().min(oldestVersion).max(version), data: schema });
   let isUnreadable = false;
 
   async function writeDocument(value: Value): Promise<void> {

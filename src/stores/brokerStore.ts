@@ -53,11 +53,11 @@ export function createBrokerStore(context: {
   dependencies: AppDependencies;
   noticeStore: StoreApi<NoticeState>;
 }): StoreApi<BrokerState> {
-  const { keyValueStore, secretStore } = context.dependencies;
+  const { secretStore } = context.dependencies;
 
   return createStore<BrokerState>((set, get) => {
     const brokersDocument = createPersistedDocument<Broker[]>({
-      repository: createBrokerRepository(keyValueStore),
+      repository: createBrokerRepository(context.dependencies, createId),
       noticeStore: context.noticeStore,
       subject: 'brokers',
       initialValue: [],
