@@ -10,9 +10,14 @@ const INVALID_DIGIT_PATTERN = /[^0-9a-f]/iu;
 
 const HEX_PAIRS = Array.from({ length: 256 }, (_, byte) => byte.toString(16).toUpperCase().padStart(2, '0'));
 
+/** Removes spaces first, because on Hermes a regular expression is ten times as slow per match. */
+export function removeWhitespace(text: string): string {
+  return text.replaceAll(' ', '').replace(/\s+/g, '');
+}
+
 /** Parses pairs of hex digits, as in `AB CD`, `abcd`, `AB:CD` or `0xAB, 0xCD`. Whitespace is ignored. */
 export function parseHex(text: string): HexParseResult {
-  const groups = text.split(GROUP_SEPARATOR_PATTERN).map((group) => group.replace(/\s+/g, ''));
+  const groups = text.split(GROUP_SEPARATOR_PATTERN).map(removeWhitespace);
   const digits = groups.join('');
   const invalidDigit = INVALID_DIGIT_PATTERN.exec(digits);
   if (invalidDigit) {

@@ -1,4 +1,4 @@
-import { formatHex, parseHex } from '../payloads/hex';
+import { formatHex, parseHex, removeWhitespace } from '../payloads/hex';
 import { decodeLatin1 } from '../payloads/textEncoding';
 
 const MAX_PREVIEWED_TEXT_LENGTH = 600;
@@ -22,21 +22,24 @@ function joinPairs(digits: string): string {
   return pairs.join(' ');
 }
 
-/** Returns uppercase pairs, or `undefined` if `text` has an error other than an unfinished last pair. */
-function groupDigits(text: string): string | undefined {
+/** Returns uppercase digits, or `undefined` if `text` has an error other than an unfinished last pair. */
+function extractDigits(text: string): string | undefined {
   if (/^[\s0-9a-f]*$/i.test(text)) {
-    return joinPairs(text.split(' ').join('').replace(/\s/g, '').toUpperCase());
+    return removeWhitespace(text).toUpperCase();
   }
   const { bytes } = parseHex(text);
-  return bytes && formatHex(bytes);
+  return bytes && removeWhitespace(formatHex(bytes));
 }
 
 /** Regroups the digits around the cursor. Invalid text is left as typed, so that its error can be shown. */
 export function regroupHex(textBefore: string, textAfter: string): EditedText {
-  const text = groupDigits(textBefore + textAfter);
-  return text === undefined
-    ? { text: textBefore + textAfter, cursorOffset: textBefore.length }
-    : { text, cursorOffset: groupDigits(textBefore)?.length ?? text.length };
+  const digits = extractDigits(textBefore + textAfter);
+  if (digits === undefined) {
+    return { text: textBefore + textAfter, cursorOffset: textBefore.length };
+  }
+  const precedingDigitCount = (extractDigits(textBefore) ?? digits).length;
+  const precedingSpaceCount = Math.max(0, Math.ceil(precedingDigitCount / 2) - 1);
+  return { text: joinPairs(digits), cursorOffset: precedingDigitCount + precedingSpaceCount };
 }
 
 export function insertHex(text: string, { start, end }: TextSelection, insertedText: string): EditedText {
