@@ -28,6 +28,15 @@ export function decodeLatin1(bytes: Uint8Array): string {
   return chunks.join('');
 }
 
+/** Takes bytes that `escape` has percent-encoded. Returns `undefined` unless they are valid UTF-8. */
+function decodeEscapedUtf8(percentEncodedText: string): string | undefined {
+  try {
+    return decodeURIComponent(percentEncodedText);
+  } catch {
+    return undefined;
+  }
+}
+
 /**
  * Returns `undefined` unless `bytes` are valid UTF-8. `byteCount` is `bytes.length`, which on Hermes takes a
  * native call to read.
@@ -35,14 +44,8 @@ export function decodeLatin1(bytes: Uint8Array): string {
 export function decodeStrictUtf8(bytes: Uint8Array, byteCount: number): string | undefined {
   const isShort = byteCount <= DECODE_CHUNK_BYTE_COUNT;
   const byteString: string = isShort ? apply(fromCharCode, undefined, bytes) : decodeLatin1(bytes);
-  // `escape` percent-encodes each byte above 127, and `decodeURIComponent` throws on invalid UTF-8.
   const percentEncodedText = escape(byteString);
-  if (percentEncodedText.length === byteCount) return percentEncodedText;
-  try {
-    return decodeURIComponent(percentEncodedText);
-  } catch {
-    return undefined;
-  }
+  return percentEncodedText.length === byteCount ? percentEncodedText : decodeEscapedUtf8(percentEncodedText);
 }
 
 /**
@@ -54,13 +57,8 @@ export function decodeTextPayload(payload: Uint8Array): string | undefined {
   if (PRINTABLE_ASCII_PATTERN.test(byteString)) {
     return byteString;
   }
-  try {
-    // `escape` percent-encodes each byte, and `decodeURIComponent` throws on invalid UTF-8.
-    const text = decodeURIComponent(escape(byteString));
-    return CONTROL_CHARACTER_PATTERN.test(text) ? undefined : text;
-  } catch {
-    return undefined;
-  }
+  const text = decodeEscapedUtf8(escape(byteString));
+  return text === undefined || CONTROL_CHARACTER_PATTERN.test(text) ? undefined : text;
 }
 
 /** Decodes any bytes. In UTF-8, an invalid sequence becomes U+FFFD. */

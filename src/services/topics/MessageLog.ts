@@ -101,6 +101,7 @@ export function createMessageLog(limits: TopicLimits, evictTopic: () => void): M
     }
   }
 
+  /** Makes an entry that eviction has passed evictable, now that its topic has a newer one. */
   function supersedeEntry(node: TopicNode, index: number): void {
     // With about as many topics as messages, the queue would return each entry at once.
     if (storedCount > maxMessageCount && supersededIndexes.length === 0) dropOldestMessage(node);

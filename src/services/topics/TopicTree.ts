@@ -7,7 +7,7 @@ import { createMessageLog, EVICTION_PRIORITY, type MessageLog } from './MessageL
 import { SuffixIndex } from './SuffixIndex';
 import { TopicHierarchy } from './TopicHierarchy';
 import { TopicJournal } from './TopicJournal';
-import { collectTopicNodes, type TopicNode } from './topicNode';
+import { changeAncestorCounts, collectTopicNodes, type TopicNode } from './topicNode';
 import { isInBranch } from './topicPaths';
 import { UnsavedChanges } from './UnsavedChanges';
 
@@ -111,13 +111,11 @@ export function createTopicTree(limits: TopicLimits = TOPIC_LIMITS, source?: Top
 
   function storeMessage(node: TopicNode, message: Message, countIncrement: number): void {
     node.messageCount += countIncrement;
-    for (
-      let ancestor = node.parent as TopicNode;
-      ancestor !== root;
-      ancestor = ancestor.parent as TopicNode
-    ) {
+    let ancestor = node.parent as TopicNode;
+    while (ancestor !== root) {
       ancestor.descendantMessageCount += countIncrement;
       ancestor.latestDescendant = node;
+      ancestor = ancestor.parent as TopicNode;
     }
     appendMessage(node, message);
     while (topicCharacterCount > maxTopicCharacters) evictTopic();
@@ -126,13 +124,7 @@ export function createTopicTree(limits: TopicLimits = TOPIC_LIMITS, source?: Top
   function addTopic(topic: string): TopicNode {
     const node = hierarchy.insertNode(topic);
     const { path } = node;
-    for (
-      let ancestor = node.parent as TopicNode;
-      ancestor !== root;
-      ancestor = ancestor.parent as TopicNode
-    ) {
-      ancestor.descendantTopicCount += 1;
-    }
+    changeAncestorCounts(node, 1, 0);
     nodesByTopic.set(path, node);
     topicCharacterCount += path.length;
     journal.recordChange(path);
@@ -143,14 +135,7 @@ export function createTopicTree(limits: TopicLimits = TOPIC_LIMITS, source?: Top
   function removeNode(node: TopicNode): void {
     const { path } = node;
     while (node.storedMessageCount > 0) log.dropOldestMessage(node);
-    for (
-      let ancestor = node.parent as TopicNode;
-      ancestor !== root;
-      ancestor = ancestor.parent as TopicNode
-    ) {
-      ancestor.descendantTopicCount -= 1;
-      ancestor.descendantMessageCount -= node.messageCount;
-    }
+    changeAncestorCounts(node, -1, -node.messageCount);
     node.messageCount = 0;
     node.isRetained = false;
     nodesByTopic.delete(path);

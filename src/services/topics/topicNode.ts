@@ -60,6 +60,17 @@ export function collectTopicNodes(branchNode: TopicNode): TopicNode[] {
   return topicNodes;
 }
 
+export function changeAncestorCounts(
+  node: TopicNode,
+  topicCountDelta: number,
+  messageCountDelta: number,
+): void {
+  for (let ancestor = node.parent; ancestor?.parent !== undefined; ancestor = ancestor.parent) {
+    ancestor.descendantTopicCount += topicCountDelta;
+    ancestor.descendantMessageCount += messageCountDelta;
+  }
+}
+
 /** A branch is a node's own topic and its descendants. */
 export function getBranchTopicCount(node: TopicNode): number {
   return node.descendantTopicCount + (node.storedMessageCount > 0 ? 1 : 0);
