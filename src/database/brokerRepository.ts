@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Broker } from '../types/broker';
-import { brokerSettingsSchema } from '../types/brokerSchema';
+import { brokerSettingsSchema, splitWebSocketPath } from '../types/brokerSchema';
 import type { AppDependencies } from '../types/dependencies';
 import { createDocumentRepository, type DocumentRepository } from './documentRepository';
 
@@ -23,11 +23,6 @@ interface PathQuery {
 
 type PathQueriesByBrokerId = Map<string, PathQuery>;
 
-function splitPath(wsPath: string): [path: string, queryText: string] {
-  const [path] = wsPath.split('?');
-  return [path, wsPath.slice(path.length)];
-}
-
 /**
  * The array order is the order of the broker list. The query of a WebSocket path often holds a token,
  * so it is kept in the secure store.
@@ -47,7 +42,7 @@ export function createBrokerRepository(
 
   /** An unreadable secret may be a locked keychain's, so it is kept until a new query replaces it. */
   async function storeQuery({ id, wsPath }: Broker): Promise<PathQuery | undefined> {
-    const [, text] = splitPath(wsPath);
+    const text = splitWebSocketPath(wsPath).query;
     const savedQuery = savedQueries.get(id);
     if (text === (savedQuery?.text ?? '')) return savedQuery;
     if (text === '') return undefined;
@@ -73,7 +68,7 @@ export function createBrokerRepository(
       await writeDocument(
         brokers.map((broker) => ({
           ...broker,
-          wsPath: splitPath(broker.wsPath)[0],
+          wsPath: splitWebSocketPath(broker.wsPath).path,
           pathQueryRef: queries.get(broker.id)?.ref,
         })),
       );
@@ -99,7 +94,7 @@ export function createBrokerRepository(
         if (ref) savedQueries.set(broker.id, { ref, text });
         brokers.push({ ...broker, wsPath: broker.wsPath + text });
       }
-      if (storedBrokers.some(({ wsPath }) => wsPath.includes('?'))) {
+      if (storedBrokers.some(({ wsPath }) => splitWebSocketPath(wsPath).query !== '')) {
         // After a failure the version 1 document is intact, and the next save or launch migrates it.
         await writeBrokers(brokers, document.save).catch(() => undefined);
       }

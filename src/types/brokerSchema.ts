@@ -4,6 +4,12 @@ import type { BrokerSettings } from './broker';
 
 export const qosSchema = z.literal([0, 1, 2]);
 
+/** Splits `wsPath` at its first question mark. The query, which keeps that mark, often holds a token. */
+export function splitWebSocketPath(wsPath: string): { path: string; query: string } {
+  const [path] = wsPath.split('?');
+  return { path, query: wsPath.slice(path.length) };
+}
+
 /** The shape of `BrokerSettings` in storage and in an exported file. */
 export const brokerSettingsSchema = z.object({
   name: z.string(),

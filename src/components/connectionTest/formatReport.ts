@@ -1,4 +1,5 @@
 import { formatAddress } from '../../services/formatting';
+import { splitWebSocketPath } from '../../types/brokerSchema';
 import type { ParsedCertificate } from '../../types/certificates';
 import type { TestReport, TestStep } from '../../types/connectionTest';
 import { formatFingerprint } from '../certificates/certificateText';
@@ -27,10 +28,11 @@ function formatCertificate(certificate: ParsedCertificate): string {
 /** Some services take an access token as the username or in the path's query, so both are hidden. */
 function hideSecrets(report: TestReport): TestReport {
   const { username, wsPath } = report.settings;
+  const { path, query } = splitWebSocketPath(wsPath);
   const settings = {
     ...report.settings,
     username: username && '(hidden)',
-    wsPath: wsPath.replace(/\?.*/, '?(hidden)'),
+    wsPath: query === '' ? path : `${path}?(hidden)`,
   };
   return { ...report, settings };
 }

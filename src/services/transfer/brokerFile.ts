@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Broker } from '../../types/broker';
-import { brokerSettingsSchema } from '../../types/brokerSchema';
+import { brokerSettingsSchema, splitWebSocketPath } from '../../types/brokerSchema';
 import { type PublishTemplate, publishTemplateSchema } from '../../types/templates';
 import type { TopicReference } from '../../types/topics';
 import { toFormValues } from '../brokers/brokerForm';
@@ -48,15 +48,16 @@ export function formatBrokerFile(
   allTemplates: PublishTemplate[],
   allFavorites: TopicReference[],
 ): string {
-  const entries = brokers.map((broker) =>
-    brokerEntrySchema.parse({
-      settings: { ...broker, wsPath: broker.wsPath.split('?')[0] },
+  const entries = brokers.map((broker) => {
+    const { path: wsPath, query } = splitWebSocketPath(broker.wsPath);
+    return brokerEntrySchema.parse({
+      settings: { ...broker, wsPath },
       hasPassword: broker.passwordRef !== undefined,
-      hasPathQuery: broker.wsPath.includes('?') || undefined,
+      hasPathQuery: query !== '' || undefined,
       templates: allTemplates.filter(({ brokerId }) => brokerId === broker.id),
       favorites: allFavorites.filter(({ brokerId }) => brokerId === broker.id).map(({ path }) => path),
-    }),
-  );
+    });
+  });
   return `${JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, brokers: entries }, undefined, 2)}\n`;
 }
 
