@@ -81,6 +81,7 @@ export function createMessageLog(limits: TopicLimits, evictTopic: () => void): M
     messageIds[index] = message.id;
     nodes[index] = node;
     byteCounts[index] = byteCount;
+    // Only a placeholder, so that this array grows with the others and has no holes.
     nextIndexes[index] = index;
     storedCount += 1;
     storedByteCount += byteCount;
@@ -122,8 +123,7 @@ export function createMessageLog(limits: TopicLimits, evictTopic: () => void): M
 
   /** Drops the oldest message that is not its topic's latest. Returns false when there is none. */
   function evictOldestMessage(): boolean {
-    for (;;) {
-      if (supersededIndexes.length === 0 && evictionIndex === entryCount) return false;
+    while (evictionIndex < entryCount || supersededIndexes.length > 0) {
       const index = supersededIndexes.length === 0 ? evictionIndex++ : (supersededIndexes.pop() as number);
       const node = nodes[index];
       if (node.storedMessageCount > 1 && index === node.oldestIndex) {
@@ -131,6 +131,7 @@ export function createMessageLog(limits: TopicLimits, evictTopic: () => void): M
         return true;
       }
     }
+    return false;
   }
 
   function findEvictableTopic(getPriority: (node: TopicNode) => number): TopicNode | undefined {
