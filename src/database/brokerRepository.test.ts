@@ -100,7 +100,7 @@ describe('a version 1 document with a query', () => {
     context.app.device.items.set('brokers', JSON.stringify({ version: 1, data: [broker] }));
   });
 
-  test('loses the query at the first launch', async () => {
+  test('has its query moved out of plain storage at the first launch', async () => {
     await context.app.restart();
 
     expect(context.app.device.items.get('brokers')).not.toContain('token');

@@ -158,7 +158,7 @@ describe('traffic faster than the app can take', () => {
     expect(getReader().storedMessageCount).toBe(TOPIC_LIMITS.maxMessageCount);
   });
 
-  test('takes no more memory as it goes on', async () => {
+  test('keeps array buffer memory bounded', async () => {
     const { getReader } = await startFlood();
     const earlyByteCount = await measureArrayBufferBytes();
     const earlyMessageCount = getReader().receivedMessageCount;

@@ -17,7 +17,7 @@ test('settings, about and licenses', async ({ page, addBroker, openApp }) => {
   await captureScreen(page, 'licenses-text');
 });
 
-test('dead ends', async ({ page, openApp }) => {
+test('an unknown route and a deleted broker', async ({ page, openApp }) => {
   await openApp('/no/such/screen');
   await expect(page.getByText('This link leads nowhere')).toBeVisible();
   await captureScreen(page, 'not-found');

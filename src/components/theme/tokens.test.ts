@@ -13,7 +13,7 @@ const TEXT_COLOR_NAMES = [
 
 const COLOR_PAIRS = [
   ...TEXT_COLOR_NAMES.flatMap((name) =>
-    ['background', 'surface', 'accentBackground'].map((ground) => [name, ground]),
+    ['background', 'surface', 'accentBackground'].map((backgroundName) => [name, backgroundName]),
   ),
   ...Object.values(TONE_COLORS).map(({ foreground, background }) => [foreground, background]),
   ['textOnAccent', 'accent'],
